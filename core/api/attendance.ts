@@ -1,0 +1,69 @@
+import { z } from 'zod';
+import { fix, id, instant, optionalFix } from './fields';
+import { page, pageQuery } from './paging';
+import { defineRoutes, STAFF } from './route';
+
+export const site = z.object({
+  id,
+  name: z.string(),
+  lat: z.number(),
+  lng: z.number(),
+  radiusM: z.int(),
+  active: z.boolean(),
+});
+export type Site = z.output<typeof site>;
+
+export const attendance = z.object({
+  id,
+  userId: id,
+  siteId: id,
+  siteName: z.string(),
+  status: z.enum(['open', 'closed']),
+  clockInAt: instant,
+  clockInLat: z.number(),
+  clockInLng: z.number(),
+  accuracyM: z.number(),
+  distanceM: z.number(),
+  clockOutAt: instant.nullable(),
+  /** Null when no fix was at hand at clock-out. */
+  clockOutOffSite: z.boolean().nullable(),
+  minutes: z.int().nullable(),
+  autoClosed: z.boolean(),
+  mocked: z.boolean(),
+  fromBrowser: z.boolean(),
+});
+export type Attendance = z.output<typeof attendance>;
+
+export const attendanceRoutes = defineRoutes({
+  listMySites: {
+    method: 'GET',
+    path: '/sites',
+    summary: 'Every active site that I am assigned to',
+    access: STAFF,
+    answer: page(site),
+  },
+  listAttendance: {
+    method: 'GET',
+    path: '/attendance',
+    summary: 'My last 30 days, newest first',
+    access: STAFF,
+    query: pageQuery,
+    answer: page(attendance),
+  },
+  clockIn: {
+    method: 'POST',
+    path: '/attendance/clock-in',
+    summary: 'Open a record, if the fix is inside the site',
+    access: STAFF,
+    body: fix.extend({ siteId: id }),
+    answer: attendance,
+  },
+  clockOut: {
+    method: 'POST',
+    path: '/attendance/clock-out',
+    summary: 'Close my open record, from anywhere',
+    access: STAFF,
+    body: optionalFix,
+    answer: attendance,
+  },
+});

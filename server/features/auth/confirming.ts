@@ -1,0 +1,64 @@
+import { timingSafeEqual } from 'node:crypto';
+import type { User } from '@lanyard/core/api/home';
+import { refuse, Refused, type Refusal } from '@lanyard/core/rules/refusal';
+import { CODE_LIFE_MS, CODE_TRIES, LOCKOUT_MS, wrongCode } from '@lanyard/core/rules/sign-in';
+import { instantAt, inTransaction, type Call } from '../../platform/call';
+import { openSession, renewSession, USER_COLUMNS } from '../../platform/sessions';
+import { CHALLENGE_ENDED, hashCode, loadChallenge, lockForCode, type StoredChallenge } from './challenges';
+
+const CODE_EXPIRED = refuse('code_expired', 'That code has expired. Ask for a new one', 'code');
+
+interface Admission {
+  token: string;
+  user: User;
+}
+
+export async function confirmCode(call: Call, challengeId: string, code: string): Promise<Admission> {
+  // A wrong code is refused only after its transaction, which has to commit for the try to count.
+  const outcome = await inTransaction(call, (inside) => tryCode(inside, challengeId, code));
+  if ('token' in outcome) return outcome;
+  throw new Refused(outcome);
+}
+
+async function tryCode(call: Call, challengeId: string, code: string): Promise<Admission | Refusal> {
+  const user = await lockForCode(call, (await loadChallenge(call, challengeId)).userId);
+  // Read again under the lock: a guess that held it first may have spent the code.
+  const challenge = await loadChallenge(call, challengeId);
+
+  const isOtherAccount =
+    !!user.authSubject && !!challenge.authSubject && user.authSubject !== challenge.authSubject;
+  if (isOtherAccount || user.phone !== challenge.phone || user.email !== challenge.email)
+    return CHALLENGE_ENDED;
+  if (Date.parse(call.now) - Date.parse(challenge.sentAt) >= CODE_LIFE_MS) return CODE_EXPIRED;
+
+  const isRight = timingSafeEqual(challenge.codeHash, hashCode(call, challengeId, code));
+  return isRight ? admit(call, challenge) : countWrongCode(call, user.id, user.wrongCodes + 1);
+}
+
+async function countWrongCode(
+  { db, now, company }: Call,
+  userId: string,
+  wrongCodes: number,
+): Promise<Refusal> {
+  const lockout = { wrongCodes: 0, lockedUntil: instantAt(Date.parse(now) + LOCKOUT_MS, company) };
+  await db
+    .updateTable('users')
+    .set(wrongCodes < CODE_TRIES ? { wrongCodes } : lockout)
+    .where('id', '=', userId)
+    .execute();
+  return wrongCode(wrongCodes);
+}
+
+async function admit(
+  call: Call,
+  { id, userId, sessionId, authSubject }: StoredChallenge,
+): Promise<Admission> {
+  await call.db.deleteFrom('challenges').where('id', '=', id).execute();
+  const user = await call.db
+    .updateTable('users')
+    .set({ wrongCodes: 0, authSubject: authSubject ?? undefined })
+    .where('id', '=', userId)
+    .returning(USER_COLUMNS)
+    .executeTakeFirstOrThrow();
+  return { user, token: await (sessionId ? renewSession(call, sessionId) : openSession(call, userId)) };
+}

@@ -1,0 +1,25 @@
+import { found } from '@lanyard/core/rules/refusal';
+import type { StoredKind } from '../requests/kind';
+import { insertCredit } from '../wallet/queries';
+
+export const storedClaim: StoredKind<'claim'> = {
+  ownFields: (db, id) =>
+    db
+      .selectFrom('claims')
+      .select([
+        'category',
+        'currency',
+        'expenseDate',
+        'description',
+        'lat',
+        'lng',
+        'accuracyM',
+        'mocked',
+        'fromBrowser',
+      ])
+      .where('id', '=', id),
+
+  async onApproved({ db, now }, { id, userId, amount }) {
+    await insertCredit(db, { sourceClaimId: id, userId, amount: found(amount), createdAt: now });
+  },
+};

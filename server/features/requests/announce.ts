@@ -1,0 +1,53 @@
+import { kindOf } from '@lanyard/core/rules/kinds';
+import { inTransaction, type Call } from '../../platform/call';
+import { defineJob } from '../../platform/jobs';
+import { sendLetter, type Letter } from '../../platform/mail/letters';
+import { decidersOf } from './deciders';
+import { selectRequests, toRequest } from './records';
+
+interface TimelineKey {
+  targetId: string;
+  version: number;
+}
+
+const OUTCOMES = { approve: 'approved', reject: 'rejected', pay: 'paid' };
+
+async function lettersAbout(call: Call, { targetId, version }: TimelineKey): Promise<Letter[]> {
+  const row = await selectRequests(call.db)
+    .innerJoin('approvalActions as entry', 'entry.targetId', 'requests.id')
+    .innerJoin('users as actor', 'actor.id', 'entry.actorId')
+    .innerJoin('users as owner', 'owner.id', 'requests.userId')
+    .select(['entry.action', 'entry.comment', 'actor.displayName as actorName'])
+    .select(['owner.displayName as ownerName', 'owner.email as ownerEmail'])
+    .where('requests.id', '=', targetId)
+    .where('entry.version', '=', version)
+    .executeTakeFirst();
+  if (!row) return [];
+
+  const { action, comment, actorName, ownerName, ownerEmail, ...stored } = row;
+  const request = toRequest(stored);
+  const { title, when, figure } = kindOf(request).summary(request, call.company.currency);
+  const summary = `${title}, ${when}: ${figure}`;
+  const link = { label: 'Open the request', path: `/requests/${request.targetType}/${request.id}` };
+
+  if (action === 'withdraw') return [];
+  if (action === 'submit') {
+    const paragraphs = [`${ownerName} has sent a request for you to decide.`, summary];
+    const subject = `To decide: ${title} from ${ownerName}`;
+    return (await decidersOf(call, request)).map(({ email }) => ({ to: email, subject, paragraphs, link }));
+  }
+
+  const paragraphs = [`${actorName} has ${OUTCOMES[action]} your request.`, summary];
+  if (comment && !kindOf(request).conceal)
+    paragraphs.push(`${action === 'pay' ? 'Reference' : 'Comment'}: ${comment}`);
+  return [{ to: ownerEmail, subject: `${title} ${OUTCOMES[action]}: ${figure}`, paragraphs, link }];
+}
+
+/** Words the mail about one timeline entry. Each letter is a job of its own, so a retry repeats no other. */
+export const announce = defineJob<TimelineKey>({
+  name: 'announce',
+  run: (outside, entry) =>
+    inTransaction(outside, async (call) => {
+      for (const letter of await lettersAbout(call, entry)) await sendLetter.queue(call.db, letter);
+    }),
+});

@@ -1,0 +1,13 @@
+import type { TargetType } from '@lanyard/core/rules/kinds';
+import { storedClaim } from '../claims/kind';
+import { storedWithdrawal } from '../wallet/kind';
+import type { StoredKind } from './kind';
+
+const STORED_KINDS: { [Type in TargetType]: StoredKind<Type> } = {
+  claim: storedClaim,
+  withdrawal: storedWithdrawal,
+};
+
+export function storedKind<Type extends TargetType>(targetType: Type): StoredKind<Type> {
+  return STORED_KINDS[targetType];
+}

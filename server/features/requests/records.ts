@@ -1,0 +1,101 @@
+import type { RequestBase } from '@lanyard/core/api/request-base';
+import type { Standing } from '@lanyard/core/rules/approval';
+import { TARGET_TYPES, type AnyRequest, type RequestOf, type TargetType } from '@lanyard/core/rules/kinds';
+import { hasRole } from '@lanyard/core/rules/people';
+import { found } from '@lanyard/core/rules/refusal';
+import { sql, type SelectQueryBuilder } from 'kysely';
+import { jsonObjectFrom } from 'kysely/helpers/postgres';
+import type { StaffCall } from '../../platform/call';
+import type { Database } from '../../platform/database/connection';
+import { prepare, type Slots } from '../../platform/database/prepare';
+import type { DB } from '../../platform/database/tables';
+import { storedKind } from './kinds';
+import { reportingLines } from './reporting';
+
+export const REQUEST_COLUMNS = [
+  'requests.id',
+  'requests.targetType',
+  'requests.userId',
+  'requests.status',
+  'requests.version',
+  'requests.amount',
+  'requests.photoIds',
+  'requests.createdAt',
+  'requests.submittedAt',
+  'requests.decidedAt',
+  'requests.paidAt',
+  'requests.paymentRunId',
+] as const;
+
+export interface StoredRequest extends RequestBase {
+  targetType: TargetType;
+  ownFields: object;
+}
+
+/** Requests of any kind in one query, each with the fields of its own kind. */
+export function selectRequests(db: Database): SelectQueryBuilder<DB, 'requests', StoredRequest> {
+  const cases = TARGET_TYPES.map(
+    (type) =>
+      sql`when ${sql.lit(type)} then ${jsonObjectFrom(storedKind(type).ownFields(db, sql.ref('requests.id')))}`,
+  );
+  return db
+    .selectFrom('requests')
+    .select(REQUEST_COLUMNS)
+    .select(sql<object>`case requests.target_type ${sql.join(cases, sql` `)} end`.as('ownFields'))
+    .where('requests.hidden', 'is', false);
+}
+
+export function toRequest({ ownFields, ...base }: StoredRequest): AnyRequest {
+  return { ...base, ...ownFields } as AnyRequest;
+}
+
+interface Involved {
+  userId: string;
+  managerId: string | null;
+  decidedBy: string | null;
+}
+
+export function standingOf({ user }: StaffCall, { userId, managerId, decidedBy }: Involved): Standing {
+  return {
+    isOwner: userId === user.id,
+    isManager: managerId === user.id,
+    isDecider: decidedBy === user.id,
+    isFinance: hasRole(user, 'finance'),
+  };
+}
+
+export interface Loaded<Type extends TargetType = TargetType> {
+  request: RequestOf<Type>;
+  standing: Standing;
+  /** Who decides for the requester today, and for whom they stand in. */
+  managerId: string | null;
+  actingForId: string | null;
+}
+
+const selectOne = prepare(
+  (db, { targetType, id, today }: Slots<{ targetType: TargetType; id: string; today: string }>) =>
+    selectRequests(db)
+      .leftJoinLateral(
+        db
+          .selectFrom(reportingLines(today))
+          .select(['managerId', 'actingForId'])
+          .where('line.userId', '=', sql.ref<string>('requests.userId'))
+          .limit(sql.lit(1))
+          .as('line'),
+        (join) => join.onTrue(),
+      )
+      .select(['requests.decidedBy', 'line.managerId', 'line.actingForId'])
+      .where('requests.id', '=', id)
+      .where('requests.targetType', '=', targetType),
+);
+
+/** A request and what the caller is to it. Whether they may see or touch it is for a rule to say. */
+export async function loadRequest<Type extends TargetType>(
+  call: StaffCall,
+  { targetType, id }: { targetType: Type; id: string },
+): Promise<Loaded<Type>> {
+  const [row] = await selectOne(call.db, { targetType, id, today: call.today });
+  const { decidedBy, managerId, actingForId, ...stored } = found(row);
+  const standing = standingOf(call, { userId: stored.userId, managerId, decidedBy });
+  return { request: toRequest(stored) as RequestOf<Type>, standing, managerId, actingForId };
+}

@@ -1,0 +1,5 @@
+import type { StoredKind } from '../requests/kind';
+
+export const storedWithdrawal: StoredKind<'withdrawal'> = {
+  ownFields: (db, id) => db.selectFrom('withdrawals').select('bankLast4').where('id', '=', id),
+};

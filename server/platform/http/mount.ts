@@ -1,0 +1,47 @@
+import { routes, type RouteName, type Routes } from '@lanyard/core/api';
+import { readInput } from '@lanyard/core/api/exchange';
+import type { Route } from '@lanyard/core/api/route';
+import type { FastifyInstance } from 'fastify';
+import { beginCall, type Call, type Services } from '../call';
+import { admit } from './credentials';
+import { readUpload, sendDownload } from './files';
+import type { Download, Handlers, OpenCall, UploadCall } from './handlers';
+import { commitOnce } from './idempotency';
+
+declare module 'fastify' {
+  interface FastifyContextConfig {
+    routeName?: RouteName;
+  }
+}
+
+type Handler = (call: Call, input: object) => Promise<unknown>;
+
+export function mountRoutes(api: FastifyInstance, services: Services, handlers: Handlers<Routes>): void {
+  for (const routeName of Object.keys(routes) as RouteName[]) {
+    const route: Route = routes[routeName];
+    const handler = handlers[routeName] as unknown as Handler;
+    api.route({
+      method: route.method,
+      url: route.path,
+      config: { routeName },
+      async handler(_, reply) {
+        reply.header('cache-control', 'private, no-store');
+        const answer = await serve(route, handler, { ...beginCall(services), reply });
+        return route.answer === 'file' ? sendDownload(reply, answer as Download) : answer;
+      },
+    });
+  }
+}
+
+async function serve(route: Route, handler: Handler, open: OpenCall): Promise<unknown> {
+  const { request } = open.reply;
+  if (route.access === 'anyone') return handler(open, readInput(route, request));
+
+  const call = await admit(open, route.access);
+  const input = readInput(route, request);
+  if (route.method === 'GET' || route.access === 'any-session') return handler(call, input);
+  if (!route.upload) return commitOnce(call, request, (inside) => handler(inside, input));
+
+  const uploadCall: UploadCall = { ...call, commit: (work) => commitOnce(call, request, work) };
+  return handler(uploadCall, { ...input, file: await readUpload(request, route.upload.maxBytes) });
+}

@@ -1,0 +1,12 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    include: ['{core,server,dev,test}/**/*.test.ts'],
+    globalSetup: 'test/server/template.ts',
+    isolate: false,
+    onConsoleLog: (line) => !line.startsWith('oidc-provider WARNING'),
+    testTimeout: 120_000,
+    hookTimeout: 120_000,
+  },
+});
