@@ -30,7 +30,7 @@ export async function buildApp(services: Services, transport: Transport = {}): P
   await app.register(
     async (api) => {
       await api.register(helmet);
-      await api.register(cookie, { hook: false });
+      await api.register(cookie);
       await api.register(multipart);
       await api.register(swagger, openApiOptions);
       acceptEmptyJson(api);

@@ -40,6 +40,15 @@ export function nearestFirst<Site extends Geofence>(sites: readonly Site[], from
   return sites.map((site) => measure(site, from)).sort((a, b) => a.distanceM - b.distanceM);
 }
 
+/** The nearest site that holds the point or, when none does, the nearest of all. */
+export function likeliestSite<Site extends Geofence>(
+  sites: readonly Site[],
+  from: Point,
+): Measured<Site> | undefined {
+  const measured = nearestFirst(sites, from);
+  return measured.find(({ inRange }) => inRange) ?? measured[0];
+}
+
 /** To the nearest metre, but outside the fence never the limit itself. */
 export function sayDistanceTo({ distanceM, inRange, radiusM }: Measured<Geofence>): string {
   return sayDistance(inRange ? distanceM : Math.max(distanceM, radiusM + 1));

@@ -74,5 +74,10 @@ export function sayDistance(metres: number): string {
 
 /** •••• 1234 */
 export function sayBank(bankLast4: string): string {
-  return `•••• ${bankLast4}`;
+  return `••••\u00A0${bankLast4}`;
+}
+
+/** 3.50 hours */
+export function sayHours(minutes: number): string {
+  return `${grouped((minutes / 60).toFixed(2))} hours`;
 }

@@ -13,7 +13,7 @@ export interface WorkAccount {
 export interface IdentityProvider {
   issuer: string;
   clientId: string;
-  verify(idToken: string, now: Date): Promise<WorkAccount>;
+  verify(idToken: string): Promise<WorkAccount>;
 }
 
 export interface EntraSettings {
@@ -48,14 +48,13 @@ export function entraIdentity({ authority, tenantId, clientId }: EntraSettings):
   return {
     issuer,
     clientId,
-    async verify(idToken, now) {
+    async verify(idToken) {
       try {
         const { payload } = await jwtVerify(idToken, findKey, {
           issuer,
           audience: clientId,
           algorithms: ['RS256'],
           requiredClaims: ['exp'],
-          currentDate: now,
           clockTolerance: CLOCK_TOLERANCE_S,
         });
         const {

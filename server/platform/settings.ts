@@ -1,5 +1,5 @@
 import { existsSync } from 'node:fs';
-import { isLoopback } from '@lanyard/core/rules/addresses';
+import { isEncryptedOrLocal } from '@lanyard/core/rules/addresses';
 import { z } from 'zod';
 
 const REQUIRED = 'is required';
@@ -13,10 +13,10 @@ function address(protocol: RegExp, example: string): z.ZodURL {
   });
 }
 
-const webAddress = address(/^https?$/, 'https://example.com').refine((url) => {
-  const { protocol, hostname } = new URL(url);
-  return protocol === 'https:' || isLoopback(hostname);
-}, 'must use https unless it is loopback');
+const webAddress = address(/^https?$/, 'https://example.com').refine(
+  isEncryptedOrLocal,
+  'must use https unless it is loopback',
+);
 
 const json = required.transform((text, context): unknown => {
   try {

@@ -4,7 +4,12 @@ import { checkPending } from '../statuses';
 import { sayDay, sayMoney } from '../wording';
 import type { Kind, Summary } from './kind';
 
-function summary({ category, expenseDate, amount, currency }: Claim): Summary {
+export function claimSummary({
+  category,
+  expenseDate,
+  amount,
+  currency,
+}: Pick<Claim, 'category' | 'expenseDate' | 'amount' | 'currency'>): Summary {
   return {
     title: category ? `${CATEGORY_NAMES[category]} claim` : 'Claim',
     when: expenseDate ? sayDay(expenseDate) : 'No date yet',
@@ -16,11 +21,11 @@ export const claimKind: Kind<Claim> = {
   schema: claim,
   name: 'Claim',
   plural: 'Claims',
-  summary,
+  summary: claimSummary,
   facts: (request) => [
-    { topic: 'money', label: 'Amount', value: summary(request).figure },
+    { topic: 'money', label: 'Amount', value: claimSummary(request).figure },
     { topic: 'type', label: 'Category', value: request.category ? CATEGORY_NAMES[request.category] : '' },
-    { topic: 'date', label: 'Expense date', value: summary(request).when },
+    { topic: 'date', label: 'Expense date', value: claimSummary(request).when },
     { topic: 'note', label: 'Description', value: request.description },
   ],
   pin: ({ lat, lng, accuracyM, mocked }) =>

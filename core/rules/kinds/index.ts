@@ -1,10 +1,18 @@
 import type { z } from 'zod';
 import { claimKind } from './claim';
+import { correctionKind } from './correction';
 import type { Kind } from './kind';
+import { leaveKind } from './leave';
+import { medicalKind } from './medical';
+import { overtimeKind } from './overtime';
 import { withdrawalKind } from './withdrawal';
 
 export const KINDS = {
   claim: claimKind,
+  leave: leaveKind,
+  overtime: overtimeKind,
+  medical: medicalKind,
+  correction: correctionKind,
   withdrawal: withdrawalKind,
 };
 

@@ -1,4 +1,4 @@
-import { defineJob } from '../../platform/jobs';
+import { defineJob, type Job } from '../../platform/jobs';
 import { closeOverdue } from './queries';
 
 export const autoClose = defineJob({
@@ -6,3 +6,5 @@ export const autoClose = defineJob({
   every: '* * * * *',
   run: async ({ db, now }) => void (await closeOverdue(db, { now })),
 });
+
+export const attendanceJobs: Job[] = [autoClose];

@@ -21,7 +21,7 @@ export async function startAttempt({ db, now, identity, company }: Call): Promis
 }
 
 export async function proveWorkAccount(call: Call, attemptId: string, idToken: string): Promise<Challenge> {
-  const account = await call.identity.verify(idToken, new Date(call.now));
+  const account = await call.identity.verify(idToken);
   await spendAttempt(call, attemptId, account.nonce);
   const userId = await userOf(call, account);
   return sendCode(call, { id: randomUUID(), userId, sessionId: null, authSubject: account.subject });

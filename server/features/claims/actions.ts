@@ -5,10 +5,10 @@ import { enforce, NOT_FOUND } from '@lanyard/core/rules/refusal';
 import { checkDraft } from '@lanyard/core/rules/statuses';
 import type { z } from 'zod';
 import type { StaffCall } from '../../platform/call';
+import { lockPerson } from '../../platform/database/locks';
 import { attachPhotos } from '../photos/attachments';
 import { loadPolicy } from '../policy/queries';
 import { submitDraft } from '../requests/actions';
-import { lockPerson } from '../../platform/database/locks';
 import { loadRequest } from '../requests/records';
 import { updatePlace, upsertDraft, type ClaimPlace } from './queries';
 

@@ -8,10 +8,10 @@ import { sql } from 'kysely';
 import { v7 as newId } from 'uuid';
 import type { StaffCall } from '../../platform/call';
 import type { Database } from '../../platform/database/connection';
+import { lockRequesters } from '../../platform/database/locks';
 import { one, prepare, type Slots } from '../../platform/database/prepare';
 import { attachPhotos, showPhotosWith } from '../photos/attachments';
 import { storedKind } from './kinds';
-import { lockRequesters } from '../../platform/database/locks';
 import { loadRequest, REQUEST_COLUMNS } from './records';
 import { addToTimeline } from './timeline';
 

@@ -3,8 +3,8 @@ import type { Money } from '@lanyard/core/rules/money';
 import { enforce, found } from '@lanyard/core/rules/refusal';
 import { checkWithdrawal } from '@lanyard/core/rules/wallet';
 import type { StaffCall } from '../../platform/call';
-import { fileRequest } from '../requests/actions';
 import { lockPerson } from '../../platform/database/locks';
+import { fileRequest } from '../requests/actions';
 import { insertWithdrawal, walletOf } from './queries';
 
 export async function requestWithdrawal(call: StaffCall, amount: Money): Promise<Withdrawal> {

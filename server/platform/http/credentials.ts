@@ -29,7 +29,7 @@ export function checkOrigin({ reply, publicUrl }: OpenCall): void {
 export async function admit(call: OpenCall, access: Exclude<Access, 'anyone'>): Promise<SessionCall> {
   const { request } = call.reply;
   const bearer = /^Bearer (.+)$/i.exec(request.headers.authorization ?? '')?.[1];
-  const token = bearer ?? request.server.parseCookie(request.headers.cookie ?? '')[SESSION_COOKIE];
+  const token = bearer ?? request.cookies[SESSION_COOKIE];
   const session = token ? await resumeSession(call, token) : null;
 
   if (!session) throw new Refused(NO_SESSION);

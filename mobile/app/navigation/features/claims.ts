@@ -1,0 +1,21 @@
+import { ClaimDraftScreen, NewClaimScreen } from '@/app/staff/ClaimFormScreens';
+import { ClaimsScreen } from '@/app/staff/ClaimsScreen';
+import { KIND_LOOKS } from '@/components/requests/kinds';
+import type { Feature } from '../screens';
+
+declare module '../screens' {
+  interface ScreenParams {
+    Claims: undefined;
+    NewClaim: undefined;
+    ClaimDraft: { id: string };
+  }
+}
+
+export const claims: Feature = {
+  screens: {
+    Claims: { path: 'claims', title: 'Claims', component: ClaimsScreen },
+    NewClaim: { path: 'claims/new', title: 'New claim', component: NewClaimScreen },
+    ClaimDraft: { path: 'claims/:id', title: 'Draft claim', component: ClaimDraftScreen },
+  },
+  tiles: [{ section: 'My work', label: 'Claims', screen: 'Claims', emblem: KIND_LOOKS.claim.emblem }],
+};

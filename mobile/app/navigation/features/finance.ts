@@ -1,0 +1,3 @@
+import type { Feature } from '../screens';
+
+export const finance: Feature = { screens: {} };

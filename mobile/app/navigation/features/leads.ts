@@ -1,0 +1,3 @@
+import type { Feature } from '../screens';
+
+export const leads: Feature = { screens: {} };

@@ -1,0 +1,70 @@
+import { HISTORY_DAYS } from '@lanyard/core/rules/attendance';
+import { useState, type ReactElement } from 'react';
+import { Clock } from '@/components/attendance/Clock';
+import { ClockState } from '@/components/attendance/ClockState';
+import { ShiftRow } from '@/components/attendance/ShiftRow';
+import { SiteChoice } from '@/components/attendance/SiteChoice';
+import { Card } from '@/components/common/Card';
+import { Stack } from '@/components/common/Layout';
+import { ListPage } from '@/components/common/ListPage';
+import { Loading } from '@/components/common/Loading';
+import { Heading } from '@/components/common/Section';
+import { TaskButton } from '@/components/common/TaskButton';
+import { LocationLine } from '@/components/map/LocationLine';
+import { useAttendanceHistory, useClock, useMySites } from '@/hooks/attendance';
+import { useHome } from '@/hooks/home';
+import { useWhereabouts } from '@/hooks/location';
+import { useHasSettled } from '@/hooks/settled';
+
+export function ClockScreen(): ReactElement {
+  const { attendance } = useHome();
+  const whereabouts = useWhereabouts();
+  const mySites = useMySites();
+  const [chosenId, setChosenId] = useState<string>();
+  const sites = mySites.data?.items ?? [];
+  const chosen = sites.find(({ id }) => id === chosenId);
+  const clock = useClock(whereabouts, sites, chosen);
+  const isIn = attendance?.status === 'open';
+  const label = isIn ? 'Clock out' : 'Clock in';
+  const hasSettled = useHasSettled(label, { atFirst: true });
+
+  const choice = mySites.data ? (
+    <SiteChoice sites={sites} fix={whereabouts.fix} chosen={chosen} onChoose={setChosenId} />
+  ) : (
+    <Loading source={mySites} />
+  );
+  const header = (
+    <>
+      <Clock />
+      <Stack>
+        <LocationLine whereabouts={whereabouts} purpose="to confirm that you are on site" />
+        {isIn ? (
+          <Card>
+            <ClockState record={attendance} />
+          </Card>
+        ) : (
+          choice
+        )}
+      </Stack>
+      <Heading>{`Last ${HISTORY_DAYS} days`}</Heading>
+    </>
+  );
+  return (
+    <ListPage
+      source={useAttendanceHistory()}
+      keyOf={({ id }) => id}
+      row={(record) => <ShiftRow record={record} />}
+      header={header}
+      empty={{ icon: 'time-outline', title: 'No days yet', hint: 'Each day that you clock in shows here.' }}
+      footer={
+        <TaskButton
+          task={clock}
+          label={label}
+          icon={isIn ? 'exit-outline' : 'enter-outline'}
+          disabled={!hasSettled || (!isIn && sites.length === 0)}
+          whenOffline="You are offline. Clocking in or out needs a signal."
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,72 @@
+import { toCents } from '@lanyard/core/rules/money';
+import { useState, type ReactElement } from 'react';
+import { useGoBack } from '@/app/navigation/screens';
+import { Button } from '@/components/common/Button';
+import { Confirm } from '@/components/common/Dialog';
+import { Page } from '@/components/common/Page';
+import { FormSection } from '@/components/form/FormSection';
+import { SubmitButton } from '@/components/form/SubmitButton';
+import { LocationLine } from '@/components/map/LocationLine';
+import { deleteDraft, useClaimForm, useSubmitClaim } from '@/hooks/claims';
+import { useSubmit } from '@/hooks/form';
+import { useHome, useSayMoney, useToday } from '@/hooks/home';
+import { useWhereabouts } from '@/hooks/location';
+import { keepDraft, type LocalDraft } from '@/stores/drafts';
+import { showToast } from '@/stores/toast';
+import { ClaimFields } from './ClaimFields';
+
+export function ClaimEditor({ draft, deletable }: { draft: LocalDraft; deletable?: boolean }): ReactElement {
+  const { id } = draft;
+  const { claimMaxPerItem } = useHome().policy;
+  const sayMoney = useSayMoney();
+  const goBack = useGoBack();
+  const form = useClaimForm(draft);
+  const whereabouts = useWhereabouts();
+  const [isDeleting, setDeleting] = useState(false);
+
+  const finish = (message: string): void => {
+    showToast(message);
+    goBack();
+  };
+  const submit = useSubmitClaim(id, form, whereabouts, () => finish('Claim submitted'));
+  const save = useSubmit(form, () => {
+    keepDraft({ ...form.getValues(), id });
+    finish('Draft saved');
+  });
+
+  const footer = (
+    <SubmitButton
+      control={form.control}
+      task={submit}
+      label="Submit"
+      whenOffline="You are offline, so this cannot be submitted yet. It is saved on this phone as you type."
+      beside={<Button look="plain" label="Save draft" disabled={submit.isBusy} onPress={save.run} />}
+    />
+  );
+  return (
+    <Page footer={footer}>
+      <ClaimFields
+        form={form}
+        today={useToday()}
+        amountHint={toCents(claimMaxPerItem) ? `At most ${sayMoney(claimMaxPerItem)}` : undefined}
+      />
+      <FormSection title="Location">
+        <LocationLine whereabouts={whereabouts} purpose="to verify a claim as you submit it" />
+      </FormSection>
+      {deletable && (
+        <Button look="danger" icon="trash-outline" label="Delete draft" onPress={() => setDeleting(true)} />
+      )}
+      {isDeleting && (
+        <Confirm
+          title="Delete this draft?"
+          message={`The draft${form.getValues('amount') && ` for ${form.getValues('amount')}`} and its photos will be gone.`}
+          confirm="Delete"
+          danger
+          worksOffline
+          onConfirm={() => deleteDraft(id).then(() => finish('Draft deleted'))}
+          onClose={() => setDeleting(false)}
+        />
+      )}
+    </Page>
+  );
+}

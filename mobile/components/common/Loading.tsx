@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import type { Loadable } from '@/hooks/server';
+import { useTask } from '@/hooks/task';
+import { OFFLINE } from '@/services/api';
+import { themed } from '@/theme';
+import { RADIUS } from '@/theme/metrics';
+import { Card } from './Card';
+import { EmptyState } from './EmptyState';
+import { Inline, Stack } from './Layout';
+
+/** Stands where data is not there yet: a skeleton while it loads, and the reason if it failed. */
+export function Loading({ source }: { source: Loadable<unknown> }): ReactElement {
+  const retry = useTask(source.reload);
+  if (!source.refusal) return <Skeleton />;
+  return (
+    <View role="alert">
+      <EmptyState
+        icon={source.refusal.code === OFFLINE.code ? 'cloud-offline-outline' : 'alert-circle-outline'}
+        title="This could not be loaded"
+        hint={source.refusal.message}
+        action={{
+          label: 'Try again',
+          look: 'plain',
+          icon: 'refresh',
+          onPress: retry.run,
+          busy: retry.isBusy,
+        }}
+      />
+    </View>
+  );
+}
+
+function Skeleton(): ReactElement {
+  const styles = useStyles();
+  return (
+    <Stack accessible role="progressbar" aria-label="Loading">
+      {[0, 1, 2].map((row) => (
+        <Card key={row}>
+          <Inline>
+            <View style={[styles.bone, styles.well]} />
+            <Stack grow gap={8}>
+              <View style={[styles.bone, styles.title]} />
+              <View style={[styles.bone, styles.line]} />
+            </Stack>
+          </Inline>
+        </Card>
+      ))}
+    </Stack>
+  );
+}
+
+const useStyles = themed(({ field }) => ({
+  bone: { borderRadius: RADIUS, backgroundColor: field },
+  well: { width: 44, height: 44 },
+  title: { width: '60%', height: 14 },
+  line: { width: '35%', height: 10 },
+}));

@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useScreens } from '@/app/navigation/screens';
+import { Card } from '@/components/common/Card';
+import { Figure } from '@/components/common/Figure';
+import { useHome, useSayMoney } from '@/hooks/home';
+import { STACK_GAP } from '@/theme/metrics';
+
+export function Headlines(): ReactElement {
+  const { walletAvailable, mineWaiting } = useHome();
+  const sayMoney = useSayMoney();
+  const screens = useScreens();
+  const figures = [
+    { label: 'Wallet', value: sayMoney(walletAvailable), open: () => screens.navigate('Wallet') },
+    {
+      label: 'Pending',
+      value: String(mineWaiting),
+      open: () => screens.navigate('Tabs', { screen: 'Requests' }),
+    },
+  ];
+  return (
+    <View style={styles.figures}>
+      {figures.map(({ label, value, open }) => (
+        <Card key={label} aria-label={`${label}: ${value}`} onPress={open} style={styles.figure}>
+          <Figure label={label} value={value} />
+        </Card>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  figures: { flexDirection: 'row', flexWrap: 'wrap', gap: STACK_GAP },
+  figure: { flexGrow: 1, maxWidth: '100%', padding: 12 },
+});

@@ -1,0 +1,50 @@
+import type { Attendance, Site } from '@lanyard/core/api/attendance';
+import type { Home } from '@lanyard/core/api/home';
+import type { Page } from '@lanyard/core/api/paging';
+import { timeOf } from '@lanyard/core/rules/calendar';
+import { checkGeofence, likeliestSite } from '@lanyard/core/rules/geofence';
+import { enforce, found, refuse, Refused } from '@lanyard/core/rules/refusal';
+import { sayDuration } from '@lanyard/core/rules/wording';
+import { queryClient } from '@/services/cache';
+import { showToast } from '@/stores/toast';
+import { useLoadedHome } from './home';
+import type { Whereabouts } from './location';
+import { useAnswer, usePages, useWrite, type Loadable, type Paged } from './server';
+import { useTask, type Task } from './task';
+
+const LOCATION_NEEDED = refuse('location_needed', 'Location needed to clock in');
+
+export function useMySites(): Loadable<Page<Site>> {
+  return useAnswer('listMySites', {});
+}
+
+export function useAttendanceHistory(): Paged<Attendance> {
+  return usePages('listAttendance', {});
+}
+
+/** The one action of the clock: out when a record is open, and otherwise in, at `chosen` or where I am. */
+export function useClock(whereabouts: Whereabouts, sites: Site[], chosen?: Site): Task {
+  const { data: home, loadedAt } = useLoadedHome();
+  const writeIn = useWrite('clockIn');
+  const writeOut = useWrite('clockOut');
+
+  async function clockIn(): Promise<Attendance> {
+    const { fix } = await whereabouts.locate();
+    if (!fix) throw new Refused(LOCATION_NEEDED);
+    const site = chosen ?? found(likeliestSite(sites, fix));
+    enforce(checkGeofence(fix, site));
+    return writeIn({ body: { ...fix, siteId: site.id } });
+  }
+
+  return useTask(async () => {
+    const attendance = await (home.attendance?.status === 'open'
+      ? writeOut({ body: whereabouts.recentFix() })
+      : clockIn());
+    // The button turns at once, and does not wait for Home to load again on a weak signal.
+    queryClient.setQueryData<Home>(['getHome', {}], { ...home, attendance }, { updatedAt: loadedAt });
+    const { minutes, clockInAt } = attendance;
+    showToast(
+      minutes === null ? `Clocked in at ${timeOf(clockInAt)}` : `Clocked out after ${sayDuration(minutes)}`,
+    );
+  });
+}

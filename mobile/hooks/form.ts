@@ -1,0 +1,44 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { refuse, Refused, type Refusal } from '@lanyard/core/rules/refusal';
+import { useForm, type DefaultValues, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import type { z } from 'zod';
+import { useTask, type Task } from './task';
+
+export type Form<Typed extends FieldValues, Parsed = Typed> = UseFormReturn<Typed, unknown, Parsed>;
+
+export const FIELDS_WRONG = refuse('fields_wrong', 'Check the marked fields');
+
+/** A form holds photos where a request holds their ids. */
+export function formFieldOf(requestField: string): string {
+  return requestField === 'photoIds' ? 'photos' : requestField;
+}
+
+/**
+ * A form that a schema from core checks, on blur and then as it is corrected. `rules` asks the rules in
+ * core once the fields are sound, and each refusal shows under the field that it names.
+ */
+export function useCheckedForm<Typed extends FieldValues, Parsed>(
+  schema: z.ZodType<Parsed, Typed>,
+  defaultValues: NoInfer<DefaultValues<Typed>>,
+  rules?: (values: NoInfer<Parsed>) => Refusal[] | Refusal | null,
+): Form<Typed, Parsed> {
+  const ruled = schema.superRefine((values, context) => {
+    const faults = [rules?.(values)].flat().flatMap((refusal) => Object.entries(refusal?.fields ?? {}));
+    for (const [field, message] of faults)
+      context.addIssue({ code: 'custom', message, path: [formFieldOf(field)] });
+  });
+  return useForm({ resolver: zodResolver(ruled), defaultValues, mode: 'onTouched' });
+}
+
+/** Checks the form, and then does `work` with its parsed values. */
+export function useSubmit<Typed extends FieldValues, Parsed>(
+  form: Form<Typed, Parsed>,
+  work: (values: Parsed) => unknown,
+): Task {
+  return useTask(() =>
+    form.handleSubmit(
+      (values) => work(values),
+      () => Promise.reject(new Refused(FIELDS_WRONG)),
+    )(),
+  );
+}

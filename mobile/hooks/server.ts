@@ -1,0 +1,112 @@
+import type { RouteName } from '@lanyard/core/api';
+import type { Page } from '@lanyard/core/api/paging';
+import { FORBIDDEN, NOT_FOUND, type Refusal } from '@lanyard/core/rules/refusal';
+import { keepPreviousData, useInfiniteQuery, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+import { useRef } from 'react';
+import { api, type Answer, type Input } from '@/services/api';
+import { refreshEverything } from '@/services/cache';
+import { useSession } from '@/stores/session';
+import { refusalOf } from '@/utils/refusals';
+
+/** Server data as a screen sees it. `data` may be from the cache, also while `refusal` is set. */
+export interface Loadable<Data> {
+  data: Data | undefined;
+  refusal: Refusal | null;
+  loadedAt: number;
+  reload(): Promise<unknown>;
+}
+
+export interface Paged<Item, First = Page<Item>> extends Loadable<First> {
+  items: Item[];
+  isLoadingMore: boolean;
+  loadMore(): void;
+}
+
+interface ReadOptions {
+  /** False keeps the answer off the device's storage, and out of memory once no screen shows it. */
+  stored?: boolean;
+  enabled?: boolean;
+  /** Goes on showing the last answer while one for a changed input loads, as a search should. */
+  keepLast?: boolean;
+}
+
+type PagedRoute = { [Name in RouteName]: Answer<Name> extends Page<unknown> ? Name : never }[RouteName];
+type ItemOf<Name extends RouteName> = Answer<Name> extends Page<infer Item> ? Item : never;
+
+function useReadOptions({ stored = true, enabled = true, keepLast }: ReadOptions): object {
+  const isActive = useSession(({ phase }) => phase === 'active');
+  return {
+    enabled: enabled && isActive,
+    meta: { fromServer: true, stored },
+    ...(!stored && { gcTime: 0 }),
+    ...(keepLast && { placeholderData: keepPreviousData }),
+  };
+}
+
+function loadable<Data>(
+  data: Data | undefined,
+  { error, dataUpdatedAt, refetch }: Pick<UseQueryResult, 'error' | 'dataUpdatedAt' | 'refetch'>,
+): Loadable<Data> {
+  const refusal = error && refusalOf(error);
+  const isWithheld = refusal?.code === NOT_FOUND.code || refusal?.code === FORBIDDEN.code;
+  return { data: isWithheld ? undefined : data, refusal, loadedAt: dataUpdatedAt, reload: () => refetch() };
+}
+
+export function useAnswer<Name extends RouteName>(
+  name: Name,
+  input: Input<Name>,
+  options: ReadOptions = {},
+): Loadable<Answer<Name>> {
+  const query = useQuery({
+    queryKey: [name, input],
+    queryFn: () => api(name, input),
+    ...useReadOptions(options),
+  });
+  return loadable(query.data, query);
+}
+
+export function usePages<Name extends PagedRoute>(
+  name: Name,
+  input: Input<Name>,
+  options: ReadOptions = {},
+): Paged<ItemOf<Name>, Answer<Name>> {
+  const from = (cursor?: string): Input<Name> => ({
+    ...input,
+    query: { ...(input as { query?: object }).query, cursor },
+  });
+  const query = useInfiniteQuery({
+    queryKey: [name, input, 'pages'],
+    queryFn: ({ pageParam }) =>
+      api(name, from(pageParam || undefined)) as Promise<Answer<Name> & Page<ItemOf<Name>>>,
+    initialPageParam: '',
+    getNextPageParam: ({ nextCursor }) => nextCursor,
+    ...useReadOptions(options),
+  });
+  const { data, hasNextPage, isFetchingNextPage, fetchNextPage } = query;
+  const first = loadable<Answer<Name>>(data?.pages[0], query);
+  return {
+    ...first,
+    items: (first.data && data?.pages.flatMap((page): ItemOf<Name>[] => page.items)) ?? [],
+    isLoadingMore: isFetchingNextPage,
+    loadMore: () => void (hasNextPage && !isFetchingNextPage && fetchNextPage()),
+  };
+}
+
+export type Write<Name extends RouteName> = (input: Input<Name>) => Promise<Answer<Name>>;
+
+/**
+ * A call that changes something. It keeps its idempotency key until it has succeeded, so a retry after
+ * a timeout never files twice. Afterwards every screen reads its data again.
+ */
+export function useWrite<Name extends RouteName>(name: Name): Write<Name> {
+  const key = useRef<string>(undefined);
+  return async (input) => {
+    key.current = key.current ?? randomUUID();
+    const answer = await api(name, input, { idempotencyKey: key.current }).finally(
+      () => void refreshEverything(),
+    );
+    key.current = undefined;
+    return answer;
+  };
+}

@@ -1,0 +1,58 @@
+import { refuse, Refused } from '@lanyard/core/rules/refusal';
+import { randomUUID } from 'expo-crypto';
+import { create } from 'zustand';
+import type { FormPhoto } from '@/stores/drafts';
+import { api } from './api';
+import { device } from './device';
+import type { Picture } from './gallery';
+
+const PHOTO_GONE = refuse('photo_gone', 'A photo is no longer on this device. Remove it and add it again');
+/** Marks the key of a photo that must not outlive its form. */
+const CONFIDENTIAL = 'confidential-';
+
+/** How much of each photo has gone up, by its key. */
+export const useUploadProgress = create<Record<string, number | undefined>>(() => ({}));
+
+export async function takeIn(picture: Picture, confidential = false): Promise<FormPhoto> {
+  const { gallery, photos } = device();
+  const key = (confidential ? CONFIDENTIAL : '') + randomUUID();
+  const shrunk = await gallery.shrink(picture);
+  await photos.keep(key, shrunk.uri);
+  for (const { uri } of [picture, shrunk]) photos.discard(uri);
+  return { key };
+}
+
+export async function removeConfidentialPhotos(): Promise<void> {
+  const { photos } = device();
+  for (const key of await photos.keys()) if (key.startsWith(CONFIDENTIAL)) await photos.remove(key);
+}
+
+async function upload(key: string): Promise<string> {
+  const file = await device().photos.partOf(key);
+  if (!file) throw new Refused(PHOTO_GONE);
+  const onProgress = (fraction?: number): void => useUploadProgress.setState({ [key]: fraction });
+  onProgress(0);
+  const { id } = await api('uploadPhoto', { file }, { onProgress }).finally(onProgress);
+  return id;
+}
+
+/**
+ * Sends the photos that the server lacks, one at a time, and gives the ids of all. `onSent` is told after
+ * each, so that a retry sends only those that are left.
+ */
+export async function uploadPhotos(
+  photos: FormPhoto[],
+  onSent: (photo: Required<FormPhoto>) => void,
+): Promise<string[]> {
+  const ids: string[] = [];
+  for (const { key = '', id: known } of photos) {
+    const id = known ?? (await upload(key));
+    if (!known) onSent({ key, id });
+    ids.push(id);
+  }
+  return ids;
+}
+
+export function markSent(photos: FormPhoto[], sent: Required<FormPhoto>): FormPhoto[] {
+  return photos.map((photo) => (photo.key === sent.key ? sent : photo));
+}

@@ -1,0 +1,4 @@
+import type { leadRoutes } from '@lanyard/core/api/leads';
+import type { Handlers } from '../../platform/http/handlers';
+
+export const leadHandlers: Handlers<typeof leadRoutes> = {};

@@ -1,0 +1,10 @@
+import type { StoredKind } from '../requests/kind';
+
+export const storedLeave: StoredKind<'leave'> = {
+  ownFields: (db, id) =>
+    db
+      .selectFrom('leaveRequests')
+      .innerJoin('leaveTypes', 'leaveTypes.id', 'leaveTypeId')
+      .select(['leaveTypeId', 'name as leaveTypeName', 'startDate', 'endDate', 'halfDay', 'days', 'reason'])
+      .where('leaveRequests.id', '=', id),
+};

@@ -1,0 +1,4 @@
+import type { Job } from '../../platform/jobs';
+import { announce } from './announce';
+
+export const requestJobs: Job[] = [announce];
