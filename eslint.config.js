@@ -1,5 +1,5 @@
-import expo from 'eslint-config-expo/flat.js';
 import { defineConfig } from 'eslint/config';
+import expo from 'eslint-config-expo/flat.js';
 
 const TESTS = ['**/*.test.{ts,tsx}', 'test/**'];
 
@@ -52,7 +52,11 @@ export default defineConfig([
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
     },
   },
-  mayNotImport('core', ['mobile', 'server', 'dev', 'test'], ['node:*', 'react', 'react-native*', 'expo*']),
+  mayNotImport(
+    'core',
+    ['mobile', 'server', 'dev', 'test'],
+    ['node:*', 'react', 'react-native*', 'expo', 'expo-*'],
+  ),
   mayNotImport('server', ['mobile', 'dev', 'test']),
   mayNotImport('mobile', ['server', 'dev', 'test']),
 ]);

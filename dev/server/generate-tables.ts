@@ -16,12 +16,14 @@ try {
     outFile: fileURLToPath(new URL('../../server/platform/database/tables.ts', import.meta.url)),
     typeMapping: { timestamptz: 'string', date: 'string', numeric: 'string', int8: 'number' },
     customImports: {
+      AuditField: '@lanyard/core/rules/audit',
       Fact: '@lanyard/core/api/request-base',
       Role: '@lanyard/core/rules/people',
       TargetType: '@lanyard/core/rules/kinds',
     },
     overrides: {
       columns: {
+        'audit_log.field': 'AuditField',
         'users.roles': 'Generated<Role[]>',
         'requests.target_type': 'TargetType',
         'approval_actions.facts': 'Fact[] | null',

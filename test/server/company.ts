@@ -2,21 +2,17 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { scratchDatabase } from '@lanyard/dev/server/databases';
-import { startIdentityProvider } from '@lanyard/dev/server/stand-ins/identity-provider';
-import { startInbox } from '@lanyard/dev/server/stand-ins/inbox';
+import { startStandIns } from '@lanyard/dev/server/stand-ins/index';
 import { LOOPBACK } from '@lanyard/dev/server/stand-ins/listen';
 import { buildApp } from '@lanyard/server/app';
 import { jobs } from '@lanyard/server/features/index';
 import { beginCall, type Services } from '@lanyard/server/platform/call';
 import { openDatabase } from '@lanyard/server/platform/database/connection';
 import { browserBuild } from '@lanyard/server/platform/http/browser-build';
-import { entraIdentity } from '@lanyard/server/platform/identity';
 import { workerOptions } from '@lanyard/server/platform/jobs';
 import { createLog } from '@lanyard/server/platform/log';
-import { smtpMailer } from '@lanyard/server/platform/mail/smtp';
 import { mediaFolder } from '@lanyard/server/platform/media';
 import { openSession } from '@lanyard/server/platform/sessions';
-import { smsGateway } from '@lanyard/server/platform/sms';
 import { runOnce } from 'graphile-worker';
 import { clientFor } from './client';
 
@@ -39,10 +35,7 @@ export async function startCompany({
   const database = await scratchDatabase(process.env.TEMPLATE_DATABASE);
   const db = openDatabase(database.url, timeZone);
   const mediaDir = await mkdtemp(join(tmpdir(), 'lanyard-media-'));
-  const inbox = await startInbox();
-  const provider = await startIdentityProvider(() =>
-    db.selectFrom('users').select(['email', 'displayName']).execute(),
-  );
+  const { inbox, provider, senders } = await startStandIns(db);
   const logged: string[] = [];
   let stoppedAt = now ? Date.parse(now) : undefined;
   let people = 0;
@@ -59,9 +52,7 @@ export async function startCompany({
       },
     }),
     db,
-    identity: entraIdentity(provider.settings),
-    sms: smsGateway(inbox.gateway),
-    mailer: smtpMailer(inbox.smtpUrl, 'lanyard@example.com'),
+    ...senders,
     media: mediaFolder(mediaDir),
   };
   const app = await buildApp(services);

@@ -3,16 +3,8 @@ import { json } from 'node:stream/consumers';
 import type { GatewaySettings } from '@lanyard/server/platform/sms';
 import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
+import type { Message } from '../../desk';
 import { listen, LOOPBACK } from './listen';
-
-export interface Message {
-  channel: 'sms' | 'mail';
-  to: string;
-  subject?: string;
-  text: string;
-  html?: string;
-  at: number;
-}
 
 export interface Inbox {
   messages: Message[];
