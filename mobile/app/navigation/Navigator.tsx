@@ -1,4 +1,3 @@
-import { ADMIN } from '@lanyard/core/api/route';
 import { APP_SCHEME, SIGN_IN_RETURN_PATH } from '@lanyard/core/rules/addresses';
 import {
   getFocusedRouteNameFromRoute,
@@ -20,7 +19,7 @@ import { usePushMessages } from '@/hooks/push';
 import { refreshStale } from '@/services/cache';
 import { usePalette } from '@/theme';
 import { navigationTheme } from '@/theme/libraries';
-import { FEATURE_SCREENS, mayOpen } from './features';
+import { ADMIN_SETTINGS, FEATURE_SCREENS, mayOpen } from './features';
 import type { Screen, ScreenName, StackParams } from './screens';
 import { SideRail } from './SideRail';
 import { TabNavigator } from './TabNavigator';
@@ -29,7 +28,7 @@ const Root = createNativeStackNavigator<StackParams>();
 
 export const SCREENS = Object.entries({
   ...FEATURE_SCREENS,
-  AdminSettings: { path: 'admin', title: 'Admin settings', roles: ADMIN, component: AdminSettingsScreen },
+  AdminSettings: { ...ADMIN_SETTINGS, component: AdminSettingsScreen },
 }) as [ScreenName, Screen][];
 
 const LINKING: LinkingOptions<StackParams> = {

@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, View, type AccessibilityProps, type StyleProp, type ViewStyle } from 'react-native';
+import { View, type AccessibilityProps, type StyleProp, type ViewStyle } from 'react-native';
 import { themed } from '@/theme';
 import { GUTTER, RADIUS } from '@/theme/metrics';
+import { Tappable } from './Tappable';
 
 export interface CardProps extends AccessibilityProps {
   onPress?: () => void;
@@ -16,7 +17,7 @@ export function Card({ onPress, highlighted, style, ...props }: CardProps): Reac
   const look = [styles.card, highlighted && styles.highlighted, style];
   if (!onPress) return <View style={look} {...props} />;
   return (
-    <Pressable
+    <Tappable
       role="button"
       onPress={onPress}
       style={({ pressed }) => [look, pressed && styles.pressed]}

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { Pressable, ScrollView } from 'react-native';
+import { ScrollView } from 'react-native';
 import { themed, usePalette } from '@/theme';
 import { RADIUS, TOUCH } from '@/theme/metrics';
 import { Icon, type IconName } from './Icon';
 import { Inline } from './Layout';
+import { Tappable } from './Tappable';
 import { Text } from './Text';
 
 export interface Option<Value> {
@@ -35,7 +36,7 @@ export function Chips<Value>({
         const isChosen = option.value === value;
         const color = isChosen ? onAccent : text;
         return (
-          <Pressable
+          <Tappable
             key={String(option.value)}
             role="radio"
             aria-checked={isChosen}
@@ -46,7 +47,7 @@ export function Chips<Value>({
             <Text variant="strong" style={{ color }}>
               {option.label}
             </Text>
-          </Pressable>
+          </Tappable>
         );
       })}
     </Inline>

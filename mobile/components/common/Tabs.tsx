@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { Pressable, ScrollView } from 'react-native';
+import { ScrollView } from 'react-native';
 import { themed } from '@/theme';
 import { TOUCH } from '@/theme/metrics';
 import type { ChoiceProps } from './Chips';
+import { Tappable } from './Tappable';
 import { Text } from './Text';
 
 /** Underline tabs, which scroll sideways when they do not fit. */
@@ -20,7 +21,7 @@ export function Tabs<Value>({ label, options, value, onChange }: ChoiceProps<Val
       {options.map((option) => {
         const isChosen = option.value === value;
         return (
-          <Pressable
+          <Tappable
             key={String(option.value)}
             role="tab"
             aria-selected={isChosen}
@@ -30,7 +31,7 @@ export function Tabs<Value>({ label, options, value, onChange }: ChoiceProps<Val
             <Text variant="strong" ink={isChosen ? 'accent' : 'muted'}>
               {option.label}
             </Text>
-          </Pressable>
+          </Tappable>
         );
       })}
     </ScrollView>

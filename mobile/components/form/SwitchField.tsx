@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { Stack } from '@/components/common/Layout';
+import { Tappable } from '@/components/common/Tappable';
 import { Text } from '@/components/common/Text';
 import { themed } from '@/theme';
 import { RADIUS, TOUCH } from '@/theme/metrics';
@@ -22,7 +23,7 @@ export function SwitchField<Values extends FieldValues, Parsed>({
   const isOn = Boolean(value);
   return (
     <FieldFrame error={error?.message}>
-      <Pressable
+      <Tappable
         role="switch"
         aria-label={label}
         aria-checked={isOn}
@@ -40,7 +41,7 @@ export function SwitchField<Values extends FieldValues, Parsed>({
         <View style={[styles.track, isOn && styles.on]}>
           <View style={styles.thumb} />
         </View>
-      </Pressable>
+      </Tappable>
     </FieldFrame>
   );
 }

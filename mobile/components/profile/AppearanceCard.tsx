@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Card } from '@/components/common/Card';
 import { Chips, type Option } from '@/components/common/Chips';
 import { Icon } from '@/components/common/Icon';
 import { Inline } from '@/components/common/Layout';
+import { Tappable } from '@/components/common/Tappable';
 import { FieldFrame } from '@/components/form/FieldFrame';
 import { chooseAppearance, useAppearance, type Appearance } from '@/stores/appearance';
 import { usePalette } from '@/theme';
@@ -32,7 +33,7 @@ export function AppearanceCard(): ReactElement {
       <FieldFrame label="Accent">
         <Inline role="radiogroup" aria-label="Accent" gap={6}>
           {(Object.keys(ACCENTS) as AccentName[]).map((accent) => (
-            <Pressable
+            <Tappable
               key={accent}
               role="radio"
               aria-label={ACCENTS[accent].name}
@@ -41,7 +42,7 @@ export function AppearanceCard(): ReactElement {
               style={[styles.swatch, { backgroundColor: ACCENTS[accent][scheme] }]}
             >
               {accent === chosen.accent && <Icon name="checkmark" size={24} color={onAccent} />}
-            </Pressable>
+            </Tappable>
           ))}
         </Inline>
       </FieldFrame>

@@ -1,4 +1,5 @@
 import type { User } from '@lanyard/core/api/home';
+import { ADMIN } from '@lanyard/core/api/route';
 import { hasRole } from '@lanyard/core/rules/people';
 import { TILE_SECTIONS, type Feature, type Screen, type Tile } from '../screens';
 import { admin } from './admin';
@@ -36,13 +37,16 @@ export const FEATURE_SCREENS: Feature['screens'] = Object.assign(
 );
 export const SETTINGS_ROWS = FEATURES.flatMap(({ settings = [] }) => settings);
 
+/** The screen that lists those rows, and so cannot be a feature's own. */
+export const ADMIN_SETTINGS = { path: 'admin', title: 'Admin settings', roles: ADMIN };
+
 export function mayOpen(user: User, screen?: Pick<Screen, 'roles'>): boolean {
   return !screen?.roles || hasRole(user, ...screen.roles);
 }
 
 export function tilesFor(user: User): { title: string; tiles: Tile[] }[] {
   const open = FEATURES.flatMap(({ tiles = [] }) => tiles).filter(({ screen }) =>
-    mayOpen(user, FEATURE_SCREENS[screen]),
+    mayOpen(user, screen === 'AdminSettings' ? ADMIN_SETTINGS : FEATURE_SCREENS[screen]),
   );
   return TILE_SECTIONS.map((title) => ({
     title,
