@@ -20,10 +20,11 @@ export const attendance = z.object({
   siteName: z.string(),
   status: z.enum(['open', 'closed']),
   clockInAt: instant,
-  clockInLat: z.number(),
-  clockInLng: z.number(),
-  accuracyM: z.number(),
-  distanceM: z.number(),
+  /** The position is null on a missed day that a correction added. */
+  clockInLat: z.number().nullable(),
+  clockInLng: z.number().nullable(),
+  accuracyM: z.number().nullable(),
+  distanceM: z.number().nullable(),
   clockOutAt: instant.nullable(),
   /** Null when no fix was at hand at clock-out. */
   clockOutOffSite: z.boolean().nullable(),
@@ -31,6 +32,13 @@ export const attendance = z.object({
   autoClosed: z.boolean(),
   mocked: z.boolean(),
   fromBrowser: z.boolean(),
+  /** The approved correction that made or changed the record, which is then not GPS-verified. */
+  correctionId: id.nullable(),
+  pendingCorrectionId: id.nullable(),
+  /** Where the server had ended the record before a correction moved that. */
+  originalClockOutAt: instant.nullable(),
+  /** When the manager accepted the record, or approved its correction. */
+  reviewedAt: instant.nullable(),
 });
 export type Attendance = z.output<typeof attendance>;
 

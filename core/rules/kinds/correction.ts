@@ -1,5 +1,7 @@
 import { correction, type Correction } from '../../api/corrections';
 import { dayOf } from '../calendar';
+import { minutesOf } from '../corrections';
+import { checkPending } from '../statuses';
 import { sayDay, sayDuration, sayInstant } from '../wording';
 import type { Kind } from './kind';
 
@@ -10,13 +12,20 @@ export const correctionKind: Kind<Correction> = {
   summary: ({ attendanceId, startAt, endAt }) => ({
     title: attendanceId ? 'Missed clock-out' : 'Missed day',
     when: sayDay(dayOf(startAt)),
-    figure: sayDuration(Math.round((Date.parse(endAt) - Date.parse(startAt)) / 60_000)),
+    figure: sayDuration(minutesOf({ startAt, endAt })),
   }),
-  facts: ({ siteName, startAt, endAt, reason }) => [
+  facts: ({ siteName, startAt, endAt, autoClosedAt, mocked, reason }) => [
     { topic: 'place', label: 'Site', value: siteName },
     { topic: 'time', label: 'Started', value: sayInstant(startAt) },
     { topic: 'time', label: 'Ended', value: sayInstant(endAt) },
+    { topic: 'count', label: 'Auto-closed at', value: autoClosedAt ? sayInstant(autoClosedAt) : '' },
+    {
+      topic: 'place',
+      label: 'Position',
+      value: `Not GPS-verified${mocked ? ', and mocked at clock-in' : ''}`,
+    },
     { topic: 'note', label: 'Reason', value: reason },
   ],
   decider: 'manager',
+  takeBack: { label: 'Cancel correction', to: 'cancelled', check: checkPending },
 };

@@ -1,25 +1,23 @@
 import type { Attendance } from '@lanyard/core/api/attendance';
+import type { AttendanceDetail } from '@lanyard/core/api/corrections';
 import type { fix, optionalFix } from '@lanyard/core/api/fields';
 import type { Page, PageQuery } from '@lanyard/core/api/paging';
-import { ALREADY_CLOCKED_IN, HISTORY_DAYS, isOverdue, NOT_CLOCKED_IN } from '@lanyard/core/rules/attendance';
+import {
+  ALREADY_CLOCKED_IN,
+  HISTORY_DAYS,
+  isOverdue,
+  NOT_CLOCKED_IN,
+  NOT_MY_SITE,
+} from '@lanyard/core/rules/attendance';
 import { dayOf, shiftDay } from '@lanyard/core/rules/calendar';
 import { checkGeofence, measure, metresBetween } from '@lanyard/core/rules/geofence';
-import { enforce, found, refuse, Refused } from '@lanyard/core/rules/refusal';
+import { enforce, found, NOT_FOUND, Refused } from '@lanyard/core/rules/refusal';
 import { v7 as newId } from 'uuid';
 import type { z } from 'zod';
-import type { StaffCall } from '../../platform/call';
+import type { Call, StaffCall } from '../../platform/call';
 import { newestFirst, toPage } from '../../platform/database/paging';
-import { one } from '../../platform/database/prepare';
-import {
-  closeOverdue,
-  insertOpen,
-  selectHistory,
-  selectMySites,
-  selectOpenSite,
-  updateClosed,
-} from './queries';
-
-const NOT_MY_SITE = refuse('not_found', 'This site is closed, or you are not assigned to it');
+import { closeOverdue } from './jobs';
+import { insertOpen, markOffSite, selectHistory, selectMySites, selectRecord, updateClosed } from './queries';
 
 export async function clockIn(
   { db, user, now, fromBrowser }: StaffCall,
@@ -30,8 +28,7 @@ export async function clockIn(
   if (!site) throw new Refused(NOT_MY_SITE);
   enforce(checkGeofence(at, site));
 
-  await closeOverdue(db, { now, userId: user.id });
-  const [record] = await insertOpen(db, {
+  const opening = {
     id: newId(),
     userId: user.id,
     siteId,
@@ -42,38 +39,69 @@ export async function clockIn(
     distanceM: metresBetween(at, site),
     mocked: at.mocked,
     fromBrowser,
-  });
-  if (!record) throw new Refused(ALREADY_CLOCKED_IN);
-  return record;
+  };
+  const [record] = await insertOpen(db, opening);
+  if (record) return record;
+
+  // The record in the way may be a forgotten one that the job has yet to reach.
+  await closeOverdue(db, { now, userId: user.id });
+  const [afterClosing] = await insertOpen(db, opening);
+  if (!afterClosing) throw new Refused(ALREADY_CLOCKED_IN);
+  return afterClosing;
 }
 
+/** Most people clock out on site, so that is written first and takes one statement. */
 export async function clockOut(
-  { db, user, now }: StaffCall,
+  { db, user, now, fromBrowser }: StaffCall,
   { lat = null, lng = null, mocked }: z.output<typeof optionalFix>,
 ): Promise<Attendance> {
-  await closeOverdue(db, { now, userId: user.id });
-  const [open] = await selectOpenSite(db, { userId: user.id });
-  if (!open) throw new Refused(NOT_CLOCKED_IN);
+  const at = lat === null || lng === null ? null : { lat, lng };
+  const [closed] = await updateClosed(db, {
+    userId: user.id,
+    now,
+    clockOutOffSite: at ? false : null,
+    mocked,
+    fromBrowser: fromBrowser && at !== null,
+  });
+  if (!closed) throw new Refused(NOT_CLOCKED_IN);
 
-  const offSite = lat === null || lng === null ? null : !measure(open, { lat, lng }).inRange;
-  return one(updateClosed(db, { id: open.id, now, offSite, mocked }));
+  const { geofence, ...record } = closed;
+  if (!at || measure(geofence, at).inRange) return record;
+  await markOffSite(db, { id: record.id });
+  return { ...record, clockOutOffSite: true };
 }
 
-export async function myHistory(call: StaffCall, page: PageQuery): Promise<Page<Attendance>> {
-  const { db, user, now, today } = call;
+export async function historyOf(call: Call, userId: string, page: PageQuery): Promise<Page<Attendance>> {
+  const { db, now, today } = call;
   const records = await selectHistory(db, {
-    userId: user.id,
+    userId,
     since: shiftDay(today, -HISTORY_DAYS),
     ...newestFirst(page),
   });
   if (!records.some((record) => isOverdue(record, now)))
     return toPage(records, page, ({ clockInAt, id }) => [clockInAt, id]);
 
-  await closeOverdue(db, { now, userId: user.id });
-  return myHistory(call, page);
+  await closeOverdue(db, { now, userId });
+  return historyOf(call, userId, page);
 }
 
 export async function myAttendanceToday(call: StaffCall): Promise<Attendance | null> {
-  const [last] = (await myHistory(call, { limit: 1 })).items;
+  const [last] = (await historyOf(call, call.user.id, { limit: 1 })).items;
   return last && dayOf(last.clockOutAt ?? call.now) === call.today ? last : null;
+}
+
+/** A record that the caller may see, and what they are to it. */
+export async function loadRecord(
+  call: StaffCall,
+  id: string,
+): Promise<{ record: AttendanceDetail; isOwner: boolean; isManager: boolean }> {
+  const { db, user, now, today } = call;
+  const [row] = await selectRecord(db, { id, today });
+  const { managerId, reviewedBy, ...record } = found(row);
+  if (![record.userId, managerId, reviewedBy].includes(user.id)) throw new Refused(NOT_FOUND);
+  if (!isOverdue(record, now))
+    return { record, isOwner: record.userId === user.id, isManager: managerId === user.id };
+
+  await closeOverdue(db, { now, userId: record.userId });
+  return loadRecord(call, id);
 }

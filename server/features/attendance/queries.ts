@@ -1,12 +1,15 @@
 import type { Attendance } from '@lanyard/core/api/attendance';
 import { LONGEST_SHIFT_HOURS } from '@lanyard/core/rules/attendance';
+import type { Geofence } from '@lanyard/core/rules/geofence';
 import { sql } from 'kysely';
 import type { NewestFirst } from '../../platform/database/paging';
 import { prepare, type Slots } from '../../platform/database/prepare';
+import { reportingLines } from '../requests/reporting';
 
-const LONGEST_SHIFT = sql`interval ${sql.lit(`${LONGEST_SHIFT_HOURS} hours`)}`;
+/** When a record that is still open becomes overdue. As a sum, it keeps the planner on the index of open records. */
+export const DEADLINE = sql<string>`clock_in_at + interval ${sql.lit(`${LONGEST_SHIFT_HOURS} hours`)}`;
 
-const ATTENDANCE_COLUMNS = [
+const OWN_COLUMNS = [
   'id',
   'userId',
   'siteId',
@@ -20,10 +23,32 @@ const ATTENDANCE_COLUMNS = [
   'autoClosed',
   'mocked',
   'fromBrowser',
+  'correctionId',
+  'originalClockOutAt',
+  'reviewedAt',
   sql<string>`(select name from sites where sites.id = site_id)`.as('siteName'),
   sql<Attendance['status']>`case when clock_out_at is null then 'open' else 'closed' end`.as('status'),
   sql<number | null>`round(extract(epoch from clock_out_at - clock_in_at) / 60)::int`.as('minutes'),
 ] as const;
+
+/** A record that its owner is opening or closing can have no correction, so none is looked for. */
+const CLOCKED_COLUMNS = [...OWN_COLUMNS, sql<null>`null`.as('pendingCorrectionId')] as const;
+
+export const ATTENDANCE_COLUMNS = [
+  ...OWN_COLUMNS,
+  sql<string | null>`case when auto_closed then (
+    select id from corrections
+    where user_id = attendance.user_id and attendance_id = attendance.id and status = 'pending'
+  ) end`.as('pendingCorrectionId'),
+] as const;
+
+export const OWNER_NAME = sql<string>`(select display_name from users where users.id = user_id)`.as(
+  'displayName',
+);
+
+const GEOFENCE = sql<Geofence>`(
+  select json_build_object('lat', lat, 'lng', lng, 'radiusM', radius_m) from sites where sites.id = site_id
+)`.as('geofence');
 
 export const selectMySites = prepare((db, { userId, siteId }: Slots<{ userId: string; siteId?: string }>) => {
   const assigned = db.selectFrom('siteAssignments').select('siteId').where('userId', '=', userId);
@@ -33,16 +58,6 @@ export const selectMySites = prepare((db, { userId, siteId }: Slots<{ userId: st
     .where('active', 'is', true)
     .where((eb) => eb('everyone', 'is', true).or('id', 'in', assigned));
   return siteId ? sites.where('id', '=', siteId) : sites.orderBy('name');
-});
-
-/** Ends each forgotten record at its 16th hour, however much later this runs: one person's, or everyone's. */
-export const closeOverdue = prepare((db, { now, userId }: Slots<{ now: string; userId?: string }>) => {
-  const overdue = db
-    .updateTable('attendance')
-    .set({ clockOutAt: sql`clock_in_at + ${LONGEST_SHIFT}`, autoClosed: true })
-    .where('clockOutAt', 'is', null)
-    .where('clockInAt', '<=', sql<string>`${now}::timestamptz - ${LONGEST_SHIFT}`);
-  return userId ? overdue.where('userId', '=', userId) : overdue;
 });
 
 type Opening = Pick<
@@ -65,38 +80,30 @@ export const insertOpen = prepare((db, record: Slots<Opening>) =>
     .insertInto('attendance')
     .values(record)
     .onConflict((conflict) => conflict.column('userId').where('clockOutAt', 'is', null).doNothing())
-    .returning(ATTENDANCE_COLUMNS),
+    .returning(CLOCKED_COLUMNS),
 );
 
-export const selectOpenSite = prepare((db, { userId }: Slots<{ userId: string }>) =>
-  db
-    .selectFrom('attendance')
-    .innerJoin('sites', 'sites.id', 'siteId')
-    .select(['attendance.id', 'lat', 'lng', 'radiusM'])
-    .where('userId', '=', userId)
-    .where('clockOutAt', 'is', null)
-    .forUpdate('attendance'),
-);
+type Closing = Pick<Attendance, 'userId' | 'clockOutOffSite' | 'mocked' | 'fromBrowser'> & { now: string };
 
+/** Gives no row when the person has no open record, or one that is overdue. */
 export const updateClosed = prepare(
-  (
-    db,
-    {
-      id,
-      now,
-      offSite,
-      mocked,
-    }: Slots<{ id: string; now: string; offSite: boolean | null; mocked: boolean }>,
-  ) =>
+  (db, { userId, now, clockOutOffSite, mocked, fromBrowser }: Slots<Closing>) =>
     db
       .updateTable('attendance')
       .set({
         clockOutAt: sql`greatest(${now}, clock_in_at)`,
-        clockOutOffSite: offSite,
+        clockOutOffSite,
         mocked: sql`mocked or ${mocked}`,
+        fromBrowser: sql`from_browser or ${fromBrowser}`,
       })
-      .where('id', '=', id)
-      .returning(ATTENDANCE_COLUMNS),
+      .where('userId', '=', userId)
+      .where('clockOutAt', 'is', null)
+      .where(DEADLINE, '>', now)
+      .returning([...CLOCKED_COLUMNS, GEOFENCE]),
+);
+
+export const markOffSite = prepare((db, { id }: Slots<{ id: string }>) =>
+  db.updateTable('attendance').set({ clockOutOffSite: true }).where('id', '=', id),
 );
 
 export const selectHistory = prepare(
@@ -110,4 +117,23 @@ export const selectHistory = prepare(
       .orderBy('clockInAt', 'desc')
       .orderBy('id', 'desc')
       .limit(rows),
+);
+
+export const selectRecord = prepare((db, { id, today }: Slots<{ id: string; today: string }>) =>
+  db
+    .selectFrom('attendance')
+    .select([...ATTENDANCE_COLUMNS, OWNER_NAME, GEOFENCE, 'reviewedBy'])
+    .select((eb) => [
+      eb
+        .selectFrom('users')
+        .select('displayName')
+        .whereRef('users.id', '=', 'reviewedBy')
+        .as('reviewedByName'),
+      eb
+        .selectFrom(reportingLines(today))
+        .select('line.managerId')
+        .whereRef('line.userId', '=', 'attendance.userId')
+        .as('managerId'),
+    ])
+    .where('id', '=', id),
 );

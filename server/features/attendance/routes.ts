@@ -1,12 +1,12 @@
 import type { attendanceRoutes } from '@lanyard/core/api/attendance';
 import { onePage } from '@lanyard/core/api/paging';
 import type { Handlers } from '../../platform/http/handlers';
-import { clockIn, clockOut, myHistory } from './actions';
+import { clockIn, clockOut, historyOf } from './actions';
 import { selectMySites } from './queries';
 
 export const attendanceHandlers: Handlers<typeof attendanceRoutes> = {
   listMySites: async ({ db, user }) => onePage(await selectMySites(db, { userId: user.id })),
-  listAttendance: (call, { query }) => myHistory(call, query),
+  listAttendance: (call, { query }) => historyOf(call, call.user.id, query),
   clockIn: (call, { body: { siteId, ...fix } }) => clockIn(call, siteId, fix),
   clockOut: (call, { body }) => clockOut(call, body),
 };

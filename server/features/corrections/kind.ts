@@ -1,10 +1,35 @@
+import { checkOverlap, checkSpan } from '@lanyard/core/rules/corrections';
+import { enforce } from '@lanyard/core/rules/refusal';
+import { sql } from 'kysely';
+import { v7 as newId } from 'uuid';
 import type { StoredKind } from '../requests/kind';
+import { selectTaken } from './queries';
 
 export const storedCorrection: StoredKind<'correction'> = {
   ownFields: (db, id) =>
     db
       .selectFrom('corrections')
-      .innerJoin('sites', 'sites.id', 'siteId')
-      .select(['attendanceId', 'siteId', 'name as siteName', 'startAt', 'endAt', 'reason'])
+      .innerJoin('sites', 'sites.id', 'corrections.siteId')
+      .leftJoin('attendance', 'attendance.id', 'attendanceId')
+      .select(['attendanceId', 'corrections.siteId', 'name as siteName', 'startAt', 'endAt', 'reason'])
+      .select([
+        sql<string | null>`coalesce(original_clock_out_at, clock_out_at)`.as('autoClosedAt'),
+        sql<boolean>`attendance.mocked is true`.as('mocked'),
+      ])
       .where('corrections.id', '=', id),
+
+  async onApproved({ db, user, now }, correction) {
+    const { id, userId, attendanceId, siteId, startAt, endAt } = correction;
+    const taken = await selectTaken(db, { attendanceId, startAt, endAt, userId, id });
+    enforce(checkSpan(correction, now) ?? checkOverlap(correction, taken));
+
+    const result = { clockOutAt: endAt, correctionId: id, reviewedAt: now, reviewedBy: user.id };
+    const write = attendanceId
+      ? db
+          .updateTable('attendance')
+          .set((eb) => ({ ...result, originalClockOutAt: eb.ref('clockOutAt') }))
+          .where('id', '=', attendanceId)
+      : db.insertInto('attendance').values({ ...result, id: newId(), userId, siteId, clockInAt: startAt });
+    await write.execute();
+  },
 };
