@@ -42,6 +42,14 @@ export const claimRoutes = defineRoutes({
     query: pageQuery.extend({ status: z.enum(CLAIM_STATUSES, 'Choose a status').optional() }),
     answer: page(claim).extend({ claimedThisMonth: money }),
   },
+  listClaimedOn: {
+    method: 'GET',
+    path: '/claims/by-date/:expenseDate',
+    summary: 'My pending and approved claims for one date, which a new claim may duplicate',
+    access: STAFF,
+    params: z.object({ expenseDate: day }),
+    answer: page(claim.pick({ id: true, status: true, amount: true })),
+  },
   createClaim: {
     method: 'POST',
     path: '/claims',

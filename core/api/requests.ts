@@ -24,6 +24,34 @@ export const requestRow = requestBase
   });
 export type RequestRow = z.output<typeof requestRow>;
 
+const inboxRow = requestRow.extend({
+  submittedAt: instant,
+  /** A few words for each thing in the evidence that needs a look. */
+  warnings: z.array(z.string()),
+});
+export type InboxRow = z.output<typeof inboxRow>;
+
+const decidedRow = requestRow.extend({ decidedAt: instant });
+export type DecidedRow = z.output<typeof decidedRow>;
+
+/** What another record says about a request, as a sentence. The topic chooses its icon. */
+const finding = fact.pick({ topic: true }).extend({
+  text: z.string(),
+  needsLook: z.boolean(),
+  /** The other request that it speaks of, if the caller may see that. */
+  opens: target.nullable(),
+});
+export type Finding = z.output<typeof finding>;
+
+const span = z.object({ startAt: instant, endAt: instant });
+export type Span = z.output<typeof span>;
+
+const hours = z.object({ asked: span, clocked: z.array(span.extend({ endIsKnown: z.boolean() })) });
+export type Hours = z.output<typeof hours>;
+
+const evidence = z.object({ findings: z.array(finding), hours: hours.nullable() });
+export type Evidence = z.output<typeof evidence>;
+
 const approvalAction = z.object({
   id,
   targetType,
@@ -48,6 +76,8 @@ const requestDetail = anyRequest.and(
     /** What the caller may do with it now. */
     actions: z.array(z.enum(ACTIONS)),
     timeline: z.array(approvalAction),
+    /** Only for someone who may decide it now. It informs and never blocks. */
+    evidence: evidence.nullable(),
   }),
 );
 export type RequestDetail = z.output<typeof requestDetail>;
@@ -59,6 +89,19 @@ export type Verdict = z.output<typeof verdict>;
 export const rejection = verdict.extend({
   comment: requiredText(COMMENT_LENGTH, 'Add a comment to say why you are rejecting this'),
 });
+
+export const MOST_APPROVED_AT_ONCE = 100;
+const NONE_CHOSEN = 'Choose the requests to approve';
+
+const rowKey = requestRow.pick({ targetType: true, targetId: true });
+const seenRequest = rowKey.extend({ version: versionSeen });
+export type SeenRequest = z.output<typeof seenRequest>;
+
+const severalApproved = z.object({
+  approved: z.array(rowKey),
+  skipped: z.array(rowKey.extend({ code: z.string(), message: z.string() })),
+});
+export type SeveralApproved = z.output<typeof severalApproved>;
 
 export const DECIDERS = ['approver', 'finance'] as const;
 
@@ -96,7 +139,29 @@ export const requestRoutes = defineRoutes({
     summary: 'Requests for me to decide: urgent kinds first, then oldest first',
     access: DECIDERS,
     query: pageQuery.extend({ targetType: targetType.optional() }),
-    answer: page(requestRow),
+    answer: page(inboxRow),
+  },
+  listDecided: {
+    method: 'GET',
+    path: '/approvals/decided',
+    summary: 'Requests that I have decided, the latest decision first',
+    access: DECIDERS,
+    query: pageQuery.extend({ targetType: targetType.optional() }),
+    answer: page(decidedRow),
+  },
+  approveSeveral: {
+    method: 'POST',
+    path: '/approvals/approve',
+    summary:
+      'Approve several, each at the version that I saw. One that is refused is skipped, with the reason',
+    access: DECIDERS,
+    body: z.object({
+      requests: z
+        .array(seenRequest, NONE_CHOSEN)
+        .min(1, NONE_CHOSEN)
+        .max(MOST_APPROVED_AT_ONCE, `Approve at most ${MOST_APPROVED_AT_ONCE} at once`),
+    }),
+    answer: severalApproved,
   },
   approveRequest: {
     method: 'POST',

@@ -34,6 +34,18 @@ export const updatePlace = prepare((db, { id, ...place }: Slots<ClaimPlace & { i
   db.updateTable('claims').set(place).where('id', '=', id),
 );
 
+const IS_CLAIMED = sql<boolean>`status in ('pending', 'approved')`;
+
+export const selectClaimedOn = prepare((db, { userId, day }: Slots<{ userId: string; day: string }>) =>
+  db
+    .selectFrom('claims')
+    .innerJoin('requests', 'requests.id', 'claims.id')
+    .select(['claims.id', 'status', 'amount'])
+    .where('claims.userId', '=', userId)
+    .where('expenseDate', '=', day)
+    .where(IS_CLAIMED),
+);
+
 export const sumClaimedSince = prepare((db, { userId, day }: Slots<{ userId: string; day: string }>) =>
   db
     .selectFrom('claims')
@@ -41,5 +53,5 @@ export const sumClaimedSince = prepare((db, { userId, day }: Slots<{ userId: str
     .select(sql<Money>`coalesce(sum(amount), 0.00)`.as('total'))
     .where('claims.userId', '=', userId)
     .where('expenseDate', '>=', day)
-    .where(sql<boolean>`status in ('pending', 'approved')`),
+    .where(IS_CLAIMED),
 );

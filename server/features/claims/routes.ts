@@ -1,4 +1,5 @@
 import type { claimRoutes } from '@lanyard/core/api/claims';
+import { onePage } from '@lanyard/core/api/paging';
 import { sightOf } from '@lanyard/core/rules/approval';
 import { monthStart } from '@lanyard/core/rules/calendar';
 import { found } from '@lanyard/core/rules/refusal';
@@ -9,7 +10,7 @@ import { takeBack } from '../requests/actions';
 import { myRequests } from '../requests/mine';
 import { loadRequest } from '../requests/records';
 import { deleteDraft, editDraft, saveDraft, submitClaim } from './actions';
-import { sumClaimedSince } from './queries';
+import { selectClaimedOn, sumClaimedSince } from './queries';
 
 export const claimHandlers: Handlers<typeof claimRoutes> = {
   async listClaims(call, { query }) {
@@ -19,6 +20,8 @@ export const claimHandlers: Handlers<typeof claimRoutes> = {
     ]);
     return { ...page, claimedThisMonth: total };
   },
+  listClaimedOn: async ({ db, user }, { params }) =>
+    onePage(await selectClaimedOn(db, { userId: user.id, day: params.expenseDate })),
   async getClaim(call, { params }) {
     const { request, standing } = await loadRequest(call, { targetType: 'claim', ...params });
     return found(sightOf(request, standing) === 'full' ? request : null);

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { StoredKind } from '../requests/kind';
+import { overtimeEvidence } from './evidence';
 
 const END_TIME = sql`start_time + minutes * interval '1 minute'`;
 
@@ -16,4 +17,5 @@ export const storedOvertime: StoredKind<'overtime'> = {
         sql<number>`round(minutes / 60.0, 2)`.as('hours'),
       ])
       .where('overtimeRequests.id', '=', id),
+  evidence: overtimeEvidence,
 };

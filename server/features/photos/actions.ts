@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import type { Photo, PhotoSize } from '@lanyard/core/api/photos';
 import { sightOf } from '@lanyard/core/rules/approval';
 import { found, NOT_FOUND, Refused } from '@lanyard/core/rules/refusal';
@@ -5,15 +6,15 @@ import { v7 as newId } from 'uuid';
 import type { StaffCall } from '../../platform/call';
 import { one, prepare, type Slots } from '../../platform/database/prepare';
 import type { UploadCall } from '../../platform/http/handlers';
-import { standingOf } from '../requests/records';
 import { reportingLines } from '../requests/reporting';
+import { standingOf } from '../requests/standing';
 import { toStoredImage } from './images';
 
 export function fileOf(storageKey: string, size: PhotoSize): string {
   return `${storageKey}.${size}.jpg`;
 }
 
-const insertPhoto = prepare((db, photo: Slots<Photo>) =>
+const insertPhoto = prepare((db, photo: Slots<Photo & { hash: Buffer }>) =>
   db
     .insertInto('photos')
     .values(photo)
@@ -27,13 +28,14 @@ export async function storePhoto(
   const { full, thumb, width, height } = await toStoredImage(bytes);
   const id = newId();
   const storageKey = `${today.slice(0, 7)}/${id}`;
+  const hash = createHash('sha256').update(full).digest();
   // The files come first, so that no record ever points to a missing one.
   await Promise.all([
     media.save(fileOf(storageKey, 'full'), full),
     media.save(fileOf(storageKey, 'thumb'), thumb),
   ]);
   return commit(({ db }) =>
-    one(insertPhoto(db, { id, ownerId: user.id, storageKey, width, height, takenAt: now })),
+    one(insertPhoto(db, { id, ownerId: user.id, storageKey, width, height, hash, takenAt: now })),
   );
 }
 

@@ -61,9 +61,19 @@ export async function decide(
   call: StaffCall,
   target: Target,
   decision: Decision,
-  { version, comment }: Verdict,
+  verdict: Verdict,
 ): Promise<AnyRequest> {
   await lockRequesters(call.db, [target.id]);
+  return decideLocked(call, target, decision, verdict);
+}
+
+/** For a caller that already holds the lock on the requester. */
+export async function decideLocked(
+  call: StaffCall,
+  target: Target,
+  decision: Decision,
+  { version, comment }: Verdict,
+): Promise<AnyRequest> {
   const { request, standing, actingForId } = await loadRequest(call, target);
   enforce(checkDecision(decision, request, standing, version));
 

@@ -5,6 +5,7 @@ import { found } from '@lanyard/core/rules/refusal';
 import type { StaffCall } from '../../platform/call';
 import { one, prepare, type Slots } from '../../platform/database/prepare';
 import { decidersOf } from './deciders';
+import { evidenceOn } from './evidence';
 import { loadRequest } from './records';
 import { timelineOf } from './timeline';
 
@@ -21,11 +22,13 @@ async function waitingFor(call: StaffCall, request: AnyRequest): Promise<string 
 
 export async function requestDetail(call: StaffCall, target: Target): Promise<RequestDetail> {
   const { request, standing } = await loadRequest(call, target);
+  const actions = actionsOpenTo(request, standing, call.today);
   return {
     ...found(asSeenBy(request, standing)),
     ...(await one(selectRequester(call.db, { userId: request.userId }))),
     waitingFor: await waitingFor(call, request),
-    actions: actionsOpenTo(request, standing, call.today),
+    actions,
     timeline: await timelineOf(call.db, request),
+    evidence: actions.includes('reject') ? await evidenceOn(call, request) : null,
   };
 }

@@ -1,16 +1,21 @@
 import { id, instant } from '@lanyard/core/api/fields';
+import type { User } from '@lanyard/core/api/home';
 import type { Page, PageQuery } from '@lanyard/core/api/paging';
-import type { RequestRow } from '@lanyard/core/api/requests';
+import type { InboxRow } from '@lanyard/core/api/requests';
 import { rowOf } from '@lanyard/core/rules/approval';
 import { kindOf, typesWhere, type TargetType } from '@lanyard/core/rules/kinds';
 import { hasRole } from '@lanyard/core/rules/people';
+import { found } from '@lanyard/core/rules/refusal';
 import { sql, type AliasedRawBuilder, type RawBuilder } from 'kysely';
 import { NIL as FIRST_ID } from 'uuid';
 import { z } from 'zod';
-import type { StaffCall } from '../../platform/call';
+import type { Call } from '../../platform/call';
 import { readCursor, toPage } from '../../platform/database/paging';
 import { one, prepare, type Slots } from '../../platform/database/prepare';
-import { selectRequests, toRequest } from './records';
+import { warningLabels } from './evidence';
+import { REQUESTER_NAME, selectRequests, toRequest } from './records';
+
+export type DeciderCall = Call & { user: Pick<User, 'id' | 'roles'> };
 
 interface Decider {
   userId: string;
@@ -18,7 +23,7 @@ interface Decider {
   today: string;
 }
 
-function asDecider({ user, today }: StaffCall): Decider {
+function asDecider({ user, today }: DeciderCall): Decider {
   return { userId: user.id, isFinance: hasRole(user, 'finance'), today };
 }
 
@@ -52,10 +57,11 @@ interface InboxPage extends Decider {
   afterAt: string;
   afterId: string;
   rows: number;
+  now: string;
 }
 
 const selectInbox = prepare(
-  (db, { targetType, canWait, afterAt, afterId, rows, ...decider }: Slots<InboxPage>) => {
+  (db, { targetType, canWait, afterAt, afterId, rows, now, ...decider }: Slots<InboxPage>) => {
     const order = sql`waiting.can_wait, waiting.submitted_at, waiting.id`;
     let keys = db.selectFrom(waitingFor(decider)).selectAll();
     if (targetType) keys = keys.where('targetType', '=', targetType);
@@ -66,9 +72,7 @@ const selectInbox = prepare(
 
     return selectRequests(db)
       .innerJoin(keys.as('waiting'), 'waiting.id', 'requests.id')
-      .select(
-        sql<string>`(select display_name from users where users.id = requests.user_id)`.as('requesterName'),
-      )
+      .select([REQUESTER_NAME, warningLabels(now).as('warnings')])
       .orderBy(order);
   },
 );
@@ -76,9 +80,9 @@ const selectInbox = prepare(
 const inboxKey = z.tuple([z.boolean(), instant, id]);
 
 export async function inbox(
-  call: StaffCall,
+  call: DeciderCall,
   { targetType, ...page }: PageQuery & { targetType?: TargetType },
-): Promise<Page<RequestRow>> {
+): Promise<Page<InboxRow>> {
   const [canWait, afterAt, afterId] = page.cursor
     ? readCursor(page.cursor, inboxKey)
     : [false, '-infinity', FIRST_ID];
@@ -89,10 +93,13 @@ export async function inbox(
     afterAt,
     afterId,
     rows: page.limit + 1,
+    now: call.now,
   });
-  const rows = stored.map(({ requesterName, ...row }) =>
-    rowOf(toRequest(row), requesterName, call.company.currency),
-  );
+  const rows = stored.map(({ requesterName, warnings, ...row }) => ({
+    ...rowOf(toRequest(row), requesterName, call.company.currency),
+    submittedAt: found(row.submittedAt),
+    warnings,
+  }));
   return toPage(rows, page, (row) => [!kindOf(row).urgent, row.submittedAt, row.targetId]);
 }
 
@@ -100,7 +107,7 @@ const countWaiting = prepare((db, decider: Slots<Decider>) =>
   db.selectFrom(waitingFor(decider)).select((eb) => eb.fn.countAll<number>().as('count')),
 );
 
-export async function countToDecide(call: StaffCall): Promise<number> {
+export async function countToDecide(call: DeciderCall): Promise<number> {
   if (!hasRole(call.user, 'approver', 'finance')) return 0;
   return (await one(countWaiting(call.db, asDecider(call)))).count;
 }

@@ -1,4 +1,5 @@
 import type { Job } from '../../platform/jobs';
 import { announce } from './announce';
+import { morningDigest } from './digest';
 
-export const requestJobs: Job[] = [announce];
+export const requestJobs: Job[] = [announce, morningDigest];

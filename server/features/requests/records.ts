@@ -1,7 +1,6 @@
 import type { RequestBase } from '@lanyard/core/api/request-base';
 import type { Standing } from '@lanyard/core/rules/approval';
 import { TARGET_TYPES, type AnyRequest, type RequestOf, type TargetType } from '@lanyard/core/rules/kinds';
-import { hasRole } from '@lanyard/core/rules/people';
 import { found } from '@lanyard/core/rules/refusal';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
@@ -11,6 +10,7 @@ import { prepare, type Slots } from '../../platform/database/prepare';
 import type { DB } from '../../platform/database/tables';
 import { storedKind } from './kinds';
 import { reportingLines } from './reporting';
+import { standingOf } from './standing';
 
 export const REQUEST_COLUMNS = [
   'requests.id',
@@ -26,6 +26,9 @@ export const REQUEST_COLUMNS = [
   'requests.paidAt',
   'requests.paymentRunId',
 ] as const;
+
+export const REQUESTER_NAME =
+  sql<string>`(select display_name from users where users.id = requests.user_id)`.as('requesterName');
 
 export interface StoredRequest extends RequestBase {
   targetType: TargetType;
@@ -47,21 +50,6 @@ export function selectRequests(db: Database): SelectQueryBuilder<DB, 'requests',
 
 export function toRequest({ ownFields, ...base }: StoredRequest): AnyRequest {
   return { ...base, ...ownFields } as AnyRequest;
-}
-
-interface Involved {
-  userId: string;
-  managerId: string | null;
-  decidedBy: string | null;
-}
-
-export function standingOf({ user }: StaffCall, { userId, managerId, decidedBy }: Involved): Standing {
-  return {
-    isOwner: userId === user.id,
-    isManager: managerId === user.id,
-    isDecider: decidedBy === user.id,
-    isFinance: hasRole(user, 'finance'),
-  };
 }
 
 export interface Loaded<Type extends TargetType = TargetType> {

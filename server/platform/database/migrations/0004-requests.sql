@@ -4,9 +4,12 @@ create table photos (
   storage_key text not null,
   width integer not null,
   height integer not null,
+  -- SHA-256 of the stored image, which has no tags or name to tell two copies apart.
+  hash bytea not null,
   taken_at timestamptz(3) not null,
   attached boolean not null default false
 );
+create index photos_by_hash on photos (hash) include (id);
 create index photos_never_attached on photos (taken_at) where not attached;
 
 create type request_status as enum ('draft', 'pending', 'approved', 'rejected', 'cancelled', 'paid');
@@ -35,6 +38,8 @@ create index requests_by_person_and_type on requests (user_id, target_type, crea
 create index requests_by_person_and_status on requests (user_id, status, created_at desc, id desc);
 create index requests_pending on requests (target_type, submitted_at, id) where status = 'pending';
 create index requests_by_decider on requests (decided_by, decided_at desc, id desc) where decided_by is not null;
+create index requests_by_decider_and_type on requests (decided_by, target_type, decided_at desc, id desc)
+  where decided_by is not null;
 
 -- Every photo that a submission has shown, which is what lets an approver open it.
 create table submitted_photos (
