@@ -2,6 +2,7 @@ import type { ServerOptions } from 'node:https';
 import cookie from '@fastify/cookie';
 import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
+import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
 import { API_PREFIX } from '@lanyard/core/api';
 import { NOT_FOUND, Refused } from '@lanyard/core/rules/refusal';
@@ -32,6 +33,7 @@ export async function buildApp(services: Services, transport: Transport = {}): P
       await api.register(helmet);
       await api.register(cookie);
       await api.register(multipart);
+      await api.register(rateLimit, { global: false });
       await api.register(swagger, openApiOptions);
       acceptEmptyJson(api);
       api.all('/*', () => Promise.reject(new Refused(NOT_FOUND)));

@@ -1,4 +1,5 @@
 import type { Refusal } from '@lanyard/core/rules/refusal';
+import { CODE_REQUIRED } from '@lanyard/core/rules/sign-in';
 import { useRef, useState } from 'react';
 import { refusalOf } from '@/utils/refusals';
 
@@ -18,14 +19,15 @@ export function useTask<Args extends unknown[] = []>(work: (...args: Args) => un
     if (isRunning.current) return;
     isRunning.current = true;
     setState({ isBusy: true, refusal: null });
-    let refusal = null;
+    let refusal: Refusal | null = null;
     try {
       await work(...args);
     } catch (error) {
       refusal = refusalOf(error);
     }
     isRunning.current = false;
-    setState({ isBusy: false, refusal });
+    // The code screen answers that one, and the button is simply there again afterwards.
+    setState({ isBusy: false, refusal: refusal?.code === CODE_REQUIRED.code ? null : refusal });
   }
   return { ...state, run };
 }

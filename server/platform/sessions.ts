@@ -60,7 +60,7 @@ export async function closeSession({ db }: Call, id: string): Promise<void> {
 }
 
 /** Ends every session of these people, and every sign-in that they have under way. */
-export async function endSessions({ db }: Call, userIds: readonly string[]): Promise<void> {
+export async function endSessions({ db }: Pick<Call, 'db'>, userIds: readonly string[]): Promise<void> {
   for (const table of ['challenges', 'sessions'] as const) {
     await db
       .deleteFrom(table)

@@ -1,6 +1,6 @@
 import { dayOf } from '@lanyard/core/rules/calendar';
 import { drawReceipt } from '@lanyard/dev/server/demo/receipt';
-import type { Client } from './client';
+import { clientFor, type Client } from './client';
 
 /** The centre of the site that `addSite` makes. */
 export const ON_SITE = { lat: 1.3, lng: 103.8, accuracyM: 20 };
@@ -40,4 +40,26 @@ export function openRequest(person: Client, request) {
 
 export async function fundWallet({ staff, manager }: { staff: Client; manager: Client }, amount: string) {
   return manager.call('approveRequest', about(await submitClaim(staff, { amount })));
+}
+
+/** What the app sends once the identity provider has answered, with `claims` changed in the ID token. */
+export async function workAccountProof(company, email: string, claims = {}) {
+  const { attemptId, nonce } = await company.stranger.call('startAttempt');
+  return { body: { attemptId, idToken: await company.provider.idTokenFor(email, { nonce, ...claims }) } };
+}
+
+/** Goes as far as the code screen, and gives the challenge with the code that was sent for it. */
+export async function startSignIn(company, person, claims = {}) {
+  const { challengeId } = await company.stranger.call(
+    'proveWorkAccount',
+    await workAccountProof(company, person.email, claims),
+  );
+  return { challengeId, code: company.lastCode(person) };
+}
+
+export async function signIn(company, person, claims = {}) {
+  const { token, user } = await company.stranger.call('confirmCode', {
+    body: await startSignIn(company, person, claims),
+  });
+  return { ...user, ...clientFor(company.url, token) };
 }

@@ -11,6 +11,8 @@ export interface Option<Value> {
   value: Value;
   label: string;
   icon?: IconName;
+  /** A second line, which only tabs show. */
+  note?: string;
 }
 
 export interface ChoiceProps<Value> {

@@ -31,6 +31,11 @@ export function Tabs<Value>({ label, options, value, onChange }: ChoiceProps<Val
             <Text variant="strong" ink={isChosen ? 'accent' : 'muted'}>
               {option.label}
             </Text>
+            {option.note ? (
+              <Text variant="caption" ink="muted" centred>
+                {option.note}
+              </Text>
+            ) : null}
           </Tappable>
         );
       })}

@@ -3,7 +3,7 @@ import type { Access } from '@lanyard/core/api/route';
 import { hasRole } from '@lanyard/core/rules/people';
 import { FORBIDDEN, refuse, Refused } from '@lanyard/core/rules/refusal';
 import { CODE_REQUIRED, NO_SESSION, SESSION_LIFE_MS } from '@lanyard/core/rules/sign-in';
-import type { FastifyReply } from 'fastify';
+import type { FastifyReply, FastifyRequest } from 'fastify';
 import { resumeSession } from '../sessions';
 import type { OpenCall, SessionCall } from './handlers';
 
@@ -26,17 +26,23 @@ export function checkOrigin({ reply, publicUrl }: OpenCall): void {
   }
 }
 
+export function credentialsOf({ headers, cookies }: FastifyRequest): {
+  token?: string;
+  fromBrowser: boolean;
+} {
+  const bearer = /^Bearer (.+)$/i.exec(headers.authorization ?? '')?.[1];
+  return { token: bearer ?? cookies[SESSION_COOKIE], fromBrowser: !bearer };
+}
+
 export async function admit(call: OpenCall, access: Exclude<Access, 'anyone'>): Promise<SessionCall> {
-  const { request } = call.reply;
-  const bearer = /^Bearer (.+)$/i.exec(request.headers.authorization ?? '')?.[1];
-  const token = bearer ?? request.cookies[SESSION_COOKIE];
+  const { token, fromBrowser } = credentialsOf(call.reply.request);
   const session = token ? await resumeSession(call, token) : null;
 
   if (!session) throw new Refused(NO_SESSION);
-  if (!bearer) checkOrigin(call);
+  if (fromBrowser) checkOrigin(call);
   if (access !== 'any-session') {
     if (session.needsCode) throw new Refused(CODE_REQUIRED);
     if (!hasRole(session.user, ...access)) throw new Refused(FORBIDDEN);
   }
-  return { ...call, user: session.user, sessionId: session.id, fromBrowser: !bearer };
+  return { ...call, user: session.user, sessionId: session.id, fromBrowser };
 }

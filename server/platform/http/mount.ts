@@ -7,6 +7,7 @@ import { admit } from './credentials';
 import { readUpload, sendDownload } from './files';
 import type { Download, Handlers, OpenCall, UploadCall } from './handlers';
 import { commitOnce } from './idempotency';
+import { rateLimitOf } from './rate-limits';
 
 declare module 'fastify' {
   interface FastifyContextConfig {
@@ -23,7 +24,7 @@ export function mountRoutes(api: FastifyInstance, services: Services, handlers: 
     api.route({
       method: route.method,
       url: route.path,
-      config: { routeName },
+      config: { routeName, rateLimit: rateLimitOf(route) },
       async handler(_, reply) {
         reply.header('cache-control', 'private, no-store');
         const answer = await serve(route, handler, { ...beginCall(services), reply });

@@ -1,0 +1,65 @@
+import { screen } from '@testing-library/react-native';
+import { requireNativeModule } from 'expo';
+import { AppState } from 'react-native';
+import { deviceLocation } from '@/services/location';
+import { startCompany } from './company';
+import { openAppAs, sees, tap } from './phone';
+
+/** Has expo-location's native half answer as a phone would. */
+function phoneSays({ isOn = true, permission = {}, position = new Promise(() => undefined) }) {
+  Object.assign(requireNativeModule('ExpoLocation'), {
+    hasServicesEnabledAsync: async () => isOn,
+    getForegroundPermissionsAsync: async () => ({ status: 'granted', ...permission }),
+    getCurrentPositionAsync: async () => position,
+  });
+}
+
+test.each([
+  [{ permission: { status: 'denied' } }, 'Allow location in Settings'],
+  [{ permission: { ios: { accuracy: 'reduced' } } }, 'Turn on precise location'],
+  [{ permission: { android: { accuracy: 'coarse' } } }, 'Turn on precise location'],
+  [{ isOn: false }, 'Location is switched off'],
+])('location %j is explained, leads to settings, and is read again on return', async (state, help) => {
+  const company = await startCompany();
+  await company.ask('addSite');
+  const location = { ...deviceLocation, openSettings: jest.fn() };
+  phoneSays(state);
+  await openAppAs(company, await company.hire(), 'clock', { location });
+  await sees(help);
+  await tap('Open settings');
+  expect(location.openSettings).toHaveBeenCalled();
+
+  phoneSays({ position: { coords: { latitude: 1.3, longitude: 103.8, accuracy: 9 } } });
+  for (const appState of ['background', 'active'])
+    AppState.addEventListener.mock.calls.forEach(([, tell]) => tell(appState));
+  await sees('In range');
+});
+
+test('the wait for a fix that never comes ends at 20 s', async () => {
+  phoneSays({});
+  jest.useFakeTimers();
+  const answered = jest.fn();
+  void deviceLocation.locate().then(answered);
+  await jest.advanceTimersByTimeAsync(19_999);
+  expect(answered).not.toHaveBeenCalled();
+  await jest.advanceTimersByTimeAsync(1);
+  jest.useRealTimers();
+  expect(answered).toHaveBeenCalledWith({ problem: 'no-fix' });
+});
+
+test('a push message shows a banner, refreshes the lists, and opens its request on a tap', async () => {
+  const company = await startCompany();
+  const worker = await company.hire();
+  const push = { register: jest.fn(async () => undefined), onMessage: jest.fn(() => () => undefined) };
+  await openAppAs(company, worker, 'claims', { push });
+  await sees('No claims yet');
+  expect(push.register).toHaveBeenCalledWith({ id: worker.id, email: worker.email });
+
+  const { id } = await worker.call('createClaim', { body: { amount: '7' } });
+  push.onMessage.mock.lastCall[0]({ title: 'News of your claim', target: { targetType: 'claim', id } });
+  await sees('News of your claim');
+  await tap('Open');
+  await screen.findByRole('button', { name: 'Edit draft' });
+  await tap('Back');
+  await screen.findByRole('button', { name: /SGD 7\.00/ });
+});
