@@ -1,5 +1,6 @@
-import type { Withdrawal } from '@lanyard/core/api/wallet';
+import type { Wallet, Withdrawal } from '@lanyard/core/api/wallet';
 import type { Money } from '@lanyard/core/rules/money';
+import { checkFinalWithdrawal } from '@lanyard/core/rules/payouts';
 import { enforce, found } from '@lanyard/core/rules/refusal';
 import { checkWithdrawal } from '@lanyard/core/rules/wallet';
 import type { StaffCall } from '../../platform/call';
@@ -11,8 +12,24 @@ export async function requestWithdrawal(call: StaffCall, amount: Money): Promise
   await lockPerson(call.db, call.user.id);
   const wallet = await walletOf(call.db, call.user.id);
   enforce(checkWithdrawal(amount, wallet));
+  return fileWithdrawal(call, call.user.id, amount, wallet);
+}
 
-  return fileRequest(call, { targetType: 'withdrawal', amount }, (id) =>
+/** Finance withdraws for someone who can no longer sign in. */
+export async function raiseFinalWithdrawal(call: StaffCall, userId: string): Promise<Withdrawal> {
+  await lockPerson(call.db, userId);
+  const person = await call.db
+    .selectFrom('users')
+    .select(['id', 'displayName', 'active'])
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow();
+  const wallet = await walletOf(call.db, userId);
+  enforce(checkFinalWithdrawal({ ...person, ...wallet }));
+  return fileWithdrawal(call, userId, wallet.available, wallet);
+}
+
+function fileWithdrawal(call: StaffCall, userId: string, amount: Money, wallet: Wallet): Promise<Withdrawal> {
+  return fileRequest(call, { targetType: 'withdrawal', userId, amount }, (id) =>
     insertWithdrawal(call.db, { id, bankLast4: found(wallet.bankLast4) }),
   );
 }

@@ -1,3 +1,4 @@
+import type { Leaver } from '@lanyard/core/api/payouts';
 import type { Wallet, WalletEntry } from '@lanyard/core/api/wallet';
 import { sql, type Selectable } from 'kysely';
 import type { Database } from '../../platform/database/connection';
@@ -5,23 +6,39 @@ import type { NewestFirst } from '../../platform/database/paging';
 import { one, prepare, type Slots } from '../../platform/database/prepare';
 import type { WalletCredits, Withdrawals } from '../../platform/database/tables';
 
+/** The wallet of each row of `users`. */
+const BALANCE = sql`lateral (
+  select credits.total - taken.total as available, taken.pending
+  from (select coalesce(sum(amount), 0.00) as total from wallet_credits where user_id = users.id) credits,
+  (
+    select coalesce(sum(amount), 0.00) as total,
+      coalesce(sum(amount) filter (where status = 'pending'), 0.00) as pending
+    from requests
+    where user_id = users.id and target_type = 'withdrawal' and status in ('pending', 'paid')
+  ) taken
+) balance`;
+
 const selectWallet = prepare(
   (_, { userId }: Slots<{ userId: string }>) => sql<Wallet>`
-    select credits.total - taken.total as available, taken.pending, bank_last4, (select min_withdrawal from policy)
-    from users,
-    lateral (select coalesce(sum(amount), 0.00) as total from wallet_credits where user_id = users.id) credits,
-    lateral (
-      select coalesce(sum(amount), 0.00) as total,
-        coalesce(sum(amount) filter (where status = 'pending'), 0.00) as pending
-      from requests
-      where user_id = users.id and target_type = 'withdrawal' and status in ('pending', 'paid')
-    ) taken
+    select available, pending, bank_last4, (select min_withdrawal from policy)
+    from users, ${BALANCE}
     where users.id = ${userId}`,
 );
 
 export function walletOf(db: Database, userId: string): Promise<Wallet> {
   return one(selectWallet(db, { userId }));
 }
+
+export const selectLeaversOwed = prepare(
+  (
+    _,
+    { afterName, afterId, rows }: Slots<{ afterName: string; afterId: string; rows: number }>,
+  ) => sql<Leaver>`
+    select id, display_name, available, bank_last4
+    from users, ${BALANCE}
+    where not active and available > 0 and (display_name, id) > (${afterName}, ${afterId})
+    order by display_name, id limit ${rows}`,
+);
 
 export const selectEntries = prepare(
   (_, { userId, beforeAt, beforeId, rows }: Slots<NewestFirst & { userId: string }>) => sql<WalletEntry>`
