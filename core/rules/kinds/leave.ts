@@ -1,5 +1,6 @@
 import { leaveRequest, type LeaveRequest } from '../../api/leave';
 import type { Day } from '../calendar';
+import { sayLeaveType } from '../leave';
 import { stateChanged, type Refusal } from '../refusal';
 import { checkPending } from '../statuses';
 import { sayCount, sayRange } from '../wording';
@@ -15,7 +16,7 @@ export const leaveKind: Kind<LeaveRequest> = {
   name: 'Leave',
   plural: 'Leave',
   summary: ({ leaveTypeName, startDate, endDate, days }) => ({
-    title: /\bleave\b/i.test(leaveTypeName) ? leaveTypeName : `${leaveTypeName} leave`,
+    title: sayLeaveType(leaveTypeName),
     when: sayRange(startDate, endDate),
     figure: sayCount(days, 'day'),
   }),

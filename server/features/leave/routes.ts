@@ -1,4 +1,18 @@
 import type { leaveRoutes } from '@lanyard/core/api/leave';
+import { onePage } from '@lanyard/core/api/paging';
+import { yearOf } from '@lanyard/core/rules/calendar';
 import type { Handlers } from '../../platform/http/handlers';
+import { takeBack } from '../requests/actions';
+import { myRequests } from '../requests/mine';
+import { requestLeave } from './actions';
+import { selectBalances, selectHolidays } from './queries';
 
-export const leaveHandlers: Handlers<typeof leaveRoutes> = {};
+export const leaveHandlers: Handlers<typeof leaveRoutes> = {
+  listLeaveBalances: ({ db, user, today }, { query: { year = yearOf(today) } }) =>
+    selectBalances(db, { userId: user.id, year }).then(onePage),
+  listLeaveRequests: (call, { query }) => myRequests(call, { ...query, targetType: 'leave' }),
+  requestLeave: (call, { body }) => requestLeave(call, body),
+  callOffLeave: (call, { params }) => takeBack(call, { targetType: 'leave', ...params }),
+  listHolidays: ({ db, today }, { query: { year = yearOf(today) } }) =>
+    selectHolidays(db, { year }).then(onePage),
+};

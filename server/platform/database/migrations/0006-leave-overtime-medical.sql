@@ -18,6 +18,8 @@ create table entitlements (
   taken_before_days double precision not null default 0 check (taken_before_days >= 0),
   carried_in_days double precision not null default 0 check (carried_in_days >= 0),
   carried_out_days double precision not null default 0 check (carried_out_days >= 0),
+  -- The row exists only to hold days carried in: the year's own entitlement has yet to be set.
+  only_carried boolean not null default false,
   primary key (user_id, year, leave_type_id)
 );
 
@@ -51,6 +53,48 @@ create table leave_days (
   primary key (request_id, date)
 );
 create index leave_days_by_date on leave_days (date);
+
+-- Always one row, whose granted_days is null until an entitlement is set. The planner inlines this.
+create function leave_balance(of_person uuid, of_type uuid, of_year integer)
+returns table (
+  granted_days double precision,
+  carried_in_days double precision,
+  carried_out_days double precision,
+  taken_before_days double precision,
+  entitled_days double precision,
+  used_days double precision,
+  pending_days double precision,
+  left_days double precision
+)
+language sql stable as $$
+  select sums.*, entitled - used - pending
+  from (
+    select case when not own.only_carried then own.entitled_days end as granted,
+      coalesce(own.carried_in_days, 0) as carried_in,
+      coalesce(own.carried_out_days, 0) as carried_out,
+      coalesce(own.taken_before_days, 0) as taken_before,
+      coalesce(own.entitled_days + own.carried_in_days - own.carried_out_days, 0) as entitled,
+      coalesce(own.taken_before_days, 0) + coalesce(asked.approved, 0) as used,
+      coalesce(asked.pending, 0) as pending
+    from (
+      select sum(days) filter (where status = 'approved') as approved,
+        sum(days) filter (where status = 'pending') as pending
+      from (
+        select status, case
+          when extract(year from start_date) = extract(year from end_date) then days
+          else (
+            select sum(leave_days.days) from leave_days
+            where request_id = leave_requests.id and extract(year from date) = of_year
+          )
+        end as days
+        from leave_requests
+        where user_id = of_person and leave_type_id = of_type
+          and end_date >= make_date(of_year, 1, 1) and start_date <= make_date(of_year, 12, 31)
+      ) charged
+    ) asked
+    left join entitlements own on (own.user_id, own.year, own.leave_type_id) = (of_person, of_year, of_type)
+  ) sums
+$$;
 
 create table overtime_requests (
   id uuid primary key,
