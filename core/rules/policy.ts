@@ -11,3 +11,12 @@ export interface Policy {
 export function limitUnset(limit: string): Refusal {
   return refuse('limit_unset', `Your administrator has yet to set ${limit}`);
 }
+
+export const LIMIT_NAMES: Record<keyof Policy, string> = {
+  claimMaxPerItem: 'Most for one claim',
+  medicalAnnualCap: 'Medical cap for a year',
+  minWithdrawal: 'Smallest withdrawal',
+};
+
+/** At zero these refuse every request. A smallest withdrawal of zero refuses none. */
+export const NEEDED_LIMITS = ['claimMaxPerItem', 'medicalAnnualCap'] as const;

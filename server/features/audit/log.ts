@@ -3,6 +3,11 @@ import { sql } from 'kysely';
 import { v7 as newId } from 'uuid';
 import type { Call } from '../../platform/call';
 
+/** A signed-in person's call, or with no user, a command that an operator runs. */
+export interface AuditedCall extends Pick<Call, 'db' | 'now' | 'today'> {
+  user?: { id: string; displayName: string };
+}
+
 /** One change, in the words in which an administrator will read it. */
 export interface Change {
   /** The person or site that it is about. */
@@ -15,10 +20,7 @@ export interface Change {
 }
 
 /** Writes any number of changes in one statement, as made by the call's user. */
-export async function audit(
-  { db, now, user }: Call & { user?: { id: string } },
-  changes: readonly Change[],
-): Promise<void> {
+export async function audit({ db, now, user }: AuditedCall, changes: readonly Change[]): Promise<void> {
   if (changes.length === 0) return;
   const rows = changes.map(({ subjectId, ...change }) => ({
     ...change,

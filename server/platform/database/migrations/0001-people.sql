@@ -1,4 +1,5 @@
 create extension if not exists btree_gist;
+create extension if not exists unaccent;
 
 create table users (
   id uuid primary key default gen_random_uuid(),
@@ -17,6 +18,8 @@ create table users (
   created_at timestamptz(3) not null
 );
 create index users_by_manager on users (manager_id);
+create index users_by_name on users (lower(display_name), id);
+create index users_who_administer on users (id) where active and 'admin' = any (roles);
 create index users_in_finance on users (id) where active and 'finance' = any (roles);
 
 create table acting_managers (
