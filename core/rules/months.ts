@@ -1,7 +1,14 @@
 import { addMonths } from 'date-fns/addMonths';
 import { getISODay } from 'date-fns/getISODay';
 import { lastDayOfMonth } from 'date-fns/lastDayOfMonth';
-import { monthStart, shiftDay, toDate, toDay, type Day } from './calendar';
+import { monthStart, shiftDay, toDate, toDay, yearOf, type Day } from './calendar';
+
+const MONTH_NAMES = 'January February March April May June July August September October November December'.split(' ');
+
+/** February 2027 */
+export function sayMonth(day: Day): string {
+  return `${MONTH_NAMES[toDate(day).getMonth()]} ${yearOf(day)}`;
+}
 
 export function monthEnd(day: Day): Day {
   return toDay(lastDayOfMonth(toDate(day)));

@@ -1,4 +1,5 @@
 import type { Attendance, Site } from '@lanyard/core/api/attendance';
+import type { AttendanceDetail } from '@lanyard/core/api/corrections';
 import type { Home } from '@lanyard/core/api/home';
 import type { Page } from '@lanyard/core/api/paging';
 import { timeOf } from '@lanyard/core/rules/calendar';
@@ -20,6 +21,10 @@ export function useMySites(): Loadable<Page<Site>> {
 
 export function useAttendanceHistory(): Paged<Attendance> {
   return usePages('listAttendance', {});
+}
+
+export function useRecord(id: string): Loadable<AttendanceDetail> {
+  return useAnswer('getAttendance', { params: { id } });
 }
 
 /** The one action of the clock: out when a record is open, and otherwise in, at `chosen` or where I am. */

@@ -1,14 +1,17 @@
 import { HISTORY_DAYS } from '@lanyard/core/rules/attendance';
 import { useState, type ReactElement } from 'react';
+import type { ScreenProps } from '@/app/navigation/screens';
 import { Clock } from '@/components/attendance/Clock';
 import { ClockState } from '@/components/attendance/ClockState';
+import { PendingCorrections } from '@/components/attendance/PendingCorrections';
 import { ShiftRow } from '@/components/attendance/ShiftRow';
 import { SiteChoice } from '@/components/attendance/SiteChoice';
+import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { Stack } from '@/components/common/Layout';
 import { ListPage } from '@/components/common/ListPage';
 import { Loading } from '@/components/common/Loading';
-import { Heading } from '@/components/common/Section';
+import { Section } from '@/components/common/Section';
 import { TaskButton } from '@/components/common/TaskButton';
 import { LocationLine } from '@/components/map/LocationLine';
 import { useAttendanceHistory, useClock, useMySites } from '@/hooks/attendance';
@@ -16,7 +19,7 @@ import { useHome } from '@/hooks/home';
 import { useWhereabouts } from '@/hooks/location';
 import { useHasSettled } from '@/hooks/settled';
 
-export function ClockScreen(): ReactElement {
+export function ClockScreen({ navigation }: ScreenProps<'Clock'>): ReactElement {
   const { attendance } = useHome();
   const whereabouts = useWhereabouts();
   const mySites = useMySites();
@@ -46,7 +49,12 @@ export function ClockScreen(): ReactElement {
           choice
         )}
       </Stack>
-      <Heading>{`Last ${HISTORY_DAYS} days`}</Heading>
+      <PendingCorrections />
+      <Section title={`Last ${HISTORY_DAYS} days`}>
+        {sites.length > 0 && (
+          <Button look="plain" icon="add" label="Add a missed day" onPress={() => navigation.navigate('MissedDay')} />
+        )}
+      </Section>
     </>
   );
   return (

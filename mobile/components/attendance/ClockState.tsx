@@ -5,7 +5,7 @@ import { FactRow } from '@/components/common/FactRow';
 
 export function ClockState({ record }: { record: Attendance | null }): ReactElement {
   if (!record) return <FactRow icon="time" hue="slate" label="Today" value="Not clocked in" />;
-  const { siteName, clockInAt, clockOutAt, autoClosed } = record;
+  const { siteName, clockInAt, clockOutAt, autoClosed, correctionId } = record;
   if (!clockOutAt)
     return (
       <FactRow
@@ -19,7 +19,7 @@ export function ClockState({ record }: { record: Attendance | null }): ReactElem
     <FactRow
       icon="checkmark-done"
       hue="slate"
-      label={autoClosed ? 'Auto-closed' : 'Clocked out'}
+      label={autoClosed && !correctionId ? 'Auto-closed' : 'Clocked out'}
       value={`${siteName}, at ${timeOf(clockOutAt)}`}
     />
   );

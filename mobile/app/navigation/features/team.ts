@@ -1,3 +1,18 @@
+import { MANAGERS } from '@lanyard/core/api/team';
+import { TeamMemberScreen, TeamScreen } from '@/app/approver/TeamScreens';
 import type { Feature } from '../screens';
 
-export const team: Feature = { screens: {} };
+declare module '../screens' {
+  interface ScreenParams {
+    Team: { view?: 'today' | 'calendar' | 'review' } | undefined;
+    TeamMember: { id: string };
+  }
+}
+
+export const team: Feature = {
+  screens: {
+    Team: { path: 'team', title: 'My team', roles: MANAGERS, component: TeamScreen },
+    TeamMember: { path: 'team/:id', title: 'Attendance', roles: MANAGERS, component: TeamMemberScreen },
+  },
+  tiles: [{ section: 'Team', label: 'My team', screen: 'Team', emblem: { icon: 'people', hue: 'blue' } }],
+};
