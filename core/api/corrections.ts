@@ -15,8 +15,6 @@ export const correction = requestBase.extend({
   reason: z.string(),
   /** Where the server ended that record. */
   autoClosedAt: instant.nullable(),
-  /** That record's position was mocked, which approving this also accepts. */
-  mocked: z.boolean(),
 });
 export type Correction = z.output<typeof correction>;
 

@@ -3,7 +3,8 @@ import { getISODay } from 'date-fns/getISODay';
 import { lastDayOfMonth } from 'date-fns/lastDayOfMonth';
 import { monthStart, shiftDay, toDate, toDay, yearOf, type Day } from './calendar';
 
-const MONTH_NAMES = 'January February March April May June July August September October November December'.split(' ');
+const MONTH_NAMES =
+  'January February March April May June July August September October November December'.split(' ');
 
 /** February 2027 */
 export function sayMonth(day: Day): string {

@@ -1,6 +1,15 @@
 import { missedDayForm, realEndForm, type AttendanceDetail } from '@lanyard/core/api/corrections';
-import { dayOf, shiftDay, timeOf, type ClockTime, type Day, type Instant } from '@lanyard/core/rules/calendar';
+import {
+  dayOf,
+  shiftDay,
+  timeOf,
+  type ClockTime,
+  type Day,
+  type Instant,
+} from '@lanyard/core/rules/calendar';
 import { checkMissedDate, checkSpan, endDateOf } from '@lanyard/core/rules/corrections';
+import { useEffect } from 'react';
+import type { Path } from 'react-hook-form';
 import type { z } from 'zod';
 import { useGoBack } from '@/app/navigation/screens';
 import { showToast } from '@/stores/toast';
@@ -23,6 +32,15 @@ function useNowOnTheClock(): Instant {
   return useCompanyTime((now) => onTheClock(dayOf(now), timeOf(now)));
 }
 
+/** The end time's error rests on the other fields too, and a form checks only the field that changed. */
+function useEndRechecked<Typed extends { endTime: string }, Parsed>(form: Form<Typed, Parsed>): void {
+  useEffect(() => {
+    const endTime = 'endTime' as Path<Typed>;
+    const callback = (): void => void (form.getFieldState(endTime).invalid && form.trigger(endTime));
+    return form.subscribe({ formState: { values: true }, callback });
+  }, [form]);
+}
+
 function useOnSent(): () => void {
   const goBack = useGoBack();
   return () => {
@@ -36,9 +54,12 @@ export function useRealEndForm({ id, clockInAt }: AttendanceDetail): CorrectionF
   const propose = useWrite('proposeRealEnd');
   const onSent = useOnSent();
   const startAt = onTheClock(dayOf(clockInAt), timeOf(clockInAt));
-  const form = useCheckedForm(realEndForm, { date: dayOf(clockInAt), endTime: '', reason: '' }, ({ date, endTime }) =>
-    checkSpan({ startAt, endAt: onTheClock(date, endTime) }, now),
+  const form = useCheckedForm(
+    realEndForm,
+    { date: dayOf(clockInAt), endTime: '', reason: '' },
+    ({ date, endTime }) => checkSpan({ startAt, endAt: onTheClock(date, endTime) }, now),
   );
+  useEndRechecked(form);
   return { form, submit: useSubmit(form, (body) => propose({ params: { id }, body }).then(onSent)) };
 }
 
@@ -55,5 +76,6 @@ export function useMissedDayForm(siteId = ''): CorrectionForm<typeof missedDayFo
       return checkMissedDate(missed.date, dayOf(now)) ?? checkSpan({ startAt, endAt }, now);
     },
   );
+  useEndRechecked(form);
   return { form, submit: useSubmit(form, (body) => propose({ body }).then(onSent)) };
 }

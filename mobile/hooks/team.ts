@@ -1,6 +1,13 @@
 import type { Attendance } from '@lanyard/core/api/attendance';
 import type { Page } from '@lanyard/core/api/paging';
-import type { Absence, CalendarDay, Member, MemberHistory, RecordToReview, TeamToday } from '@lanyard/core/api/team';
+import type {
+  Absence,
+  CalendarDay,
+  Member,
+  MemberHistory,
+  RecordToReview,
+  TeamToday,
+} from '@lanyard/core/api/team';
 import { monthStart, type Day } from '@lanyard/core/rules/calendar';
 import { useAnswer, usePages, type Loadable, type Paged } from './server';
 

@@ -14,16 +14,12 @@ export const correctionKind: Kind<Correction> = {
     when: sayDay(dayOf(startAt)),
     figure: sayDuration(minutesOf({ startAt, endAt })),
   }),
-  facts: ({ siteName, startAt, endAt, autoClosedAt, mocked, reason }) => [
+  facts: ({ siteName, startAt, endAt, autoClosedAt, reason }) => [
     { topic: 'place', label: 'Site', value: siteName },
     { topic: 'time', label: 'Started', value: sayInstant(startAt) },
     { topic: 'time', label: 'Ended', value: sayInstant(endAt) },
     { topic: 'count', label: 'Auto-closed at', value: autoClosedAt ? sayInstant(autoClosedAt) : '' },
-    {
-      topic: 'place',
-      label: 'Position',
-      value: `Not GPS-verified${mocked ? ', and mocked at clock-in' : ''}`,
-    },
+    { topic: 'place', label: 'Position', value: 'Not GPS-verified' },
     { topic: 'note', label: 'Reason', value: reason },
   ],
   decider: 'manager',

@@ -26,7 +26,12 @@ export function TeamScreen({ route, navigation }: ScreenProps<'Team'>): ReactEle
   return (
     <>
       <View style={column()}>
-        <Tabs label="View" options={VIEWS} value={value} onChange={(view) => navigation.setParams({ view })} />
+        <Tabs
+          label="View"
+          options={VIEWS}
+          value={value}
+          onChange={(view) => navigation.setParams({ view })}
+        />
       </View>
       <Content />
     </>

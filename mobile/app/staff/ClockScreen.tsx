@@ -52,7 +52,12 @@ export function ClockScreen({ navigation }: ScreenProps<'Clock'>): ReactElement 
       <PendingCorrections />
       <Section title={`Last ${HISTORY_DAYS} days`}>
         {sites.length > 0 && (
-          <Button look="plain" icon="add" label="Add a missed day" onPress={() => navigation.navigate('MissedDay')} />
+          <Button
+            look="plain"
+            icon="add"
+            label="Add a missed day"
+            onPress={() => navigation.navigate('MissedDay')}
+          />
         )}
       </Section>
     </>

@@ -17,5 +17,7 @@ export function AcceptButton({ record: { id, minutes } }: { record: Attendance }
     showToast(`Accepted: ${hours}`);
     goBack();
   });
-  return <TaskButton task={accept} label={`Accept ${hours}`} icon="checkmark" disabled={!useHasSettled(id)} />;
+  return (
+    <TaskButton task={accept} label={`Accept ${hours}`} icon="checkmark" disabled={!useHasSettled(id)} />
+  );
 }

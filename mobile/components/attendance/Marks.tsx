@@ -63,7 +63,13 @@ export function marksOn(record: Partial<Attendance>): Mark[] {
 }
 
 /** What is out of the ordinary in a record, as pills under a row's lines. */
-export function Marks({ record, isMine }: { record: Partial<Attendance>; isMine?: boolean }): ReactElement | null {
+export function Marks({
+  record,
+  isMine,
+}: {
+  record: Partial<Attendance>;
+  isMine?: boolean;
+}): ReactElement | null {
   const marks = marksOn(record).filter(({ forManager }) => !(isMine && forManager));
   if (marks.length === 0) return null;
   return (

@@ -19,7 +19,14 @@ export function MissedDayForm({ sites }: { sites: Site[] }): ReactElement {
     <FormPage form={form} submit={submit} label="Send to my manager">
       <Stack>
         <FormSection title="When you worked">
-          <MomentField control={control} name="date" mode="date" label="Date" earliest={earliestMissedDay(today)} latest={today} />
+          <MomentField
+            control={control}
+            name="date"
+            mode="date"
+            label="Date"
+            earliest={earliestMissedDay(today)}
+            latest={today}
+          />
           <Split gap={8}>
             <MomentField control={control} name="startTime" mode="time" label="Start time" />
             <MomentField control={control} name="endTime" mode="time" label="End time" />
@@ -31,7 +38,9 @@ export function MissedDayForm({ sites }: { sites: Site[] }): ReactElement {
             control={control}
             name="siteId"
             label="Site"
-            hint={sites.length === 0 ? 'You are not assigned to a site yet. Ask your administrator.' : undefined}
+            hint={
+              sites.length === 0 ? 'You are not assigned to a site yet. Ask your administrator.' : undefined
+            }
             options={sites.map(({ id, name }) => ({ value: id, label: name }))}
           />
           <CorrectionReason control={control} name="reason" placeholder="Why there was no clock-in" />

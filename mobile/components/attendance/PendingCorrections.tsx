@@ -17,7 +17,11 @@ export function PendingCorrections(): ReactElement | null {
         <RequestLine key={row.targetId} row={row} />
       ))}
       {items.length > MOST_SHOWN && (
-        <Button look="link" label="See all in Requests" onPress={() => screens.popTo('Tabs', { screen: 'Requests' })} />
+        <Button
+          look="link"
+          label="See all in Requests"
+          onPress={() => screens.popTo('Tabs', { screen: 'Requests' })}
+        />
       )}
     </Section>
   );

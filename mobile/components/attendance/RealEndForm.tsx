@@ -25,7 +25,11 @@ export function RealEndForm({ record }: { record: AttendanceDetail }): ReactElem
         <Facts
           facts={[
             { topic: 'place', label: 'Site', value: record.siteName },
-            { topic: 'time', label: 'Clocked in', value: `${sayWeekday(startDate)}, ${sayInstant(record.clockInAt)}` },
+            {
+              topic: 'time',
+              label: 'Clocked in',
+              value: `${sayWeekday(startDate)}, ${sayInstant(record.clockInAt)}`,
+            },
           ]}
         />
         <FormSection title="When did you finish?">

@@ -20,8 +20,16 @@ function factsOf(record: AttendanceDetail): Fact[] {
     { topic: 'place', label: 'Site', value: siteName },
     { topic: 'time', label: 'Started', value: sayInstant(clockInAt) },
     { topic: 'time', label: 'Ended', value: clockOutAt ? sayInstant(clockOutAt) : 'Still clocked in' },
-    { topic: 'count', label: 'Auto-closed at', value: originalClockOutAt ? sayInstant(originalClockOutAt) : '' },
-    { topic: 'person', label: 'Reviewed by', value: reviewedAt ? `${reviewedByName}, ${sayInstant(reviewedAt)}` : '' },
+    {
+      topic: 'count',
+      label: 'Auto-closed at',
+      value: originalClockOutAt ? sayInstant(originalClockOutAt) : '',
+    },
+    {
+      topic: 'person',
+      label: 'Reviewed by',
+      value: reviewedAt ? `${reviewedByName}, ${sayInstant(reviewedAt)}` : '',
+    },
   ];
   return facts.filter(({ value }) => value !== '');
 }

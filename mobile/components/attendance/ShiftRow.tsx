@@ -14,7 +14,8 @@ import { Marks } from './Marks';
 
 /** One record. In a list of several people's it is led by `name`. */
 export function ShiftRow({ record, name }: { record: Attendance; name?: string }): ReactElement {
-  const { id, siteName, clockInAt, clockOutAt, minutes, pendingCorrectionId, correctionId, reviewedAt } = record;
+  const { id, siteName, clockInAt, clockOutAt, minutes, pendingCorrectionId, correctionId, reviewedAt } =
+    record;
   const screens = useScreens();
   const isMine = useSession(({ userId }) => userId === record.userId);
   const isToPutRight = isMine && isUnreviewed(record) && !checkCorrectable(record);

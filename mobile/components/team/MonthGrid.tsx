@@ -49,7 +49,14 @@ export function MonthGrid({ chosen, today, days, onChoose }: Props): ReactElemen
       </Inline>
       <View aria-hidden style={styles.week}>
         {WEEKDAYS.map((name) => (
-          <Text key={name} variant="capitals" ink="muted" centred maxFontSizeMultiplier={LARGEST_TEXT} style={styles.column}>
+          <Text
+            key={name}
+            variant="capitals"
+            ink="muted"
+            centred
+            maxFontSizeMultiplier={LARGEST_TEXT}
+            style={styles.column}
+          >
             {name}
           </Text>
         ))}
@@ -88,16 +95,34 @@ interface CellProps extends Partial<CalendarDay>, Pick<Props, 'onChoose'> {
   isToday: boolean;
 }
 
-function DayCell({ date, approved = 0, pending = 0, holiday, isChosen, isToday, onChoose }: CellProps): ReactElement {
+function DayCell({
+  date,
+  approved = 0,
+  pending = 0,
+  holiday,
+  isChosen,
+  isToday,
+  onChoose,
+}: CellProps): ReactElement {
   const styles = useStyles();
-  const said = [`${sayWeekday(date)} ${sayDay(date)}`, holiday, approved && `${approved} off`, pending && `${pending} pending`];
+  const said = [
+    `${sayWeekday(date)} ${sayDay(date)}`,
+    holiday,
+    approved && `${approved} off`,
+    pending && `${pending} pending`,
+  ];
   return (
     <Tappable
       role="radio"
       aria-checked={isChosen}
       aria-label={said.filter(Boolean).join(', ')}
       onPress={() => onChoose(date)}
-      style={({ pressed }) => [styles.day, approved > 0 && styles.off, isChosen && styles.chosen, pressed && styles.pressed]}
+      style={({ pressed }) => [
+        styles.day,
+        approved > 0 && styles.off,
+        isChosen && styles.chosen,
+        pressed && styles.pressed,
+      ]}
     >
       <Text variant="strong" centred maxFontSizeMultiplier={LARGEST_TEXT} style={isToday && styles.today}>
         {dayParts(date).date}

@@ -13,7 +13,9 @@ export function ReviewList(): ReactElement {
       row={(record) => <ShiftRow record={record} name={record.displayName} />}
       header={
         records.items.length > 0 && (
-          <Text ink="muted">Payroll sees these hours as unreviewed until you accept them or approve a correction.</Text>
+          <Text ink="muted">
+            Payroll sees these hours as unreviewed until you accept them or approve a correction.
+          </Text>
         )
       }
       empty={{

@@ -26,11 +26,17 @@ export function TeamCalendar(): ReactElement {
       header={
         <>
           <MonthGrid chosen={chosen} today={today} days={data?.items} onChoose={setChosen} />
-          {refusal && !data && <Notice message={`This month’s leave could not be loaded. ${refusal.message}`} />}
+          {refusal && !data && (
+            <Notice message={`This month’s leave could not be loaded. ${refusal.message}`} />
+          )}
           <Heading>{`${sayWeekday(chosen)}, ${sayDay(chosen)}${holiday ? ` · ${holiday}` : ''}`}</Heading>
         </>
       }
-      empty={{ icon: 'calendar-outline', title: 'Nobody is on leave', hint: 'Choose a marked day to see who is off.' }}
+      empty={{
+        icon: 'calendar-outline',
+        title: 'Nobody is on leave',
+        hint: 'Choose a marked day to see who is off.',
+      }}
     />
   );
 }

@@ -95,3 +95,60 @@ describe('in Berlin', () => {
     });
   });
 });
+
+test.for([
+  ['inside the fence', { ...ON_SITE, lat: 1.3017 }, false],
+  ['just outside it', { ...ON_SITE, lat: 1.3018022 }, true],
+  ['with no fix', {}, null],
+])('a clock-out %s is stored as it is answered', async ([, fix, clockOutOffSite], { company }) => {
+  const { worker, body } = await workerAt(company, '2027-02-01T08:00:00+08:00');
+  await worker.call('clockIn', { body });
+  const closed = await worker.call('clockOut', { body: fix });
+  expect(closed.clockOutOffSite).toBe(clockOutOffSite);
+  expect((await worker.call('listAttendance')).items).toEqual([closed]);
+});
+
+test('clocking out works until the 16th hour and not at it', async ({ company }) => {
+  const { worker, body } = await workerAt(company, '2027-02-01T08:00:00+08:00');
+  const late = await company.hire();
+  for (const person of [worker, late]) await person.call('clockIn', { body });
+  await company.travelTo('2027-02-01T23:59:59+08:00');
+  expect((await worker.call('clockOut')).autoClosed).toBe(false);
+  await company.travelTo('2027-02-02T00:00:00+08:00');
+  expect((await late.refusal('clockOut')).message).toBe('You are not clocked in');
+
+  await autoClose.run(beginCall(company.services));
+  await company.runJobs();
+  expect([worker, late].map((person) => company.mailTo(person).length)).toEqual([0, 1]);
+});
+
+const CLOSERS = {
+  'the job': ({ company }) => autoClose.run(beginCall(company.services)),
+  'a read of Home': ({ worker }) => worker.call('getHome'),
+  'a read of the record': ({ worker, id }) => worker.call('getAttendance', { params: { id } }),
+  'a clock-in': ({ worker, body }) => worker.call('clockIn', { body }),
+};
+
+test.for([
+  ...Object.entries(CLOSERS),
+  ['all of them at once', (scene) => Promise.all(Object.values(CLOSERS).map((close) => close(scene)))],
+])(
+  'a record auto-closed by %s brings one mail, with a link to put it right',
+  async ([, close], { company }) => {
+    const { worker, body } = await workerAt(company, '2027-02-01T08:00:00+08:00');
+    const { id } = await worker.call('clockIn', { body });
+    await company.travelTo('2027-02-02T08:00:00+08:00');
+    await close({ company, worker, body, id });
+    await company.runJobs();
+    expect(company.mailTo(worker)).toMatchObject([
+      {
+        subject: 'You did not clock out on 1 Feb 2027',
+        text: expect.stringContaining(`${company.url}/attendance/${id}/correct`),
+      },
+    ]);
+
+    await autoClose.run(beginCall(company.services));
+    await company.runJobs();
+    expect(company.mailTo(worker)).toHaveLength(1);
+  },
+);

@@ -3,6 +3,7 @@ import { enforce } from '@lanyard/core/rules/refusal';
 import { sql } from 'kysely';
 import { v7 as newId } from 'uuid';
 import type { StoredKind } from '../requests/kind';
+import { correctionEvidence } from './evidence';
 import { selectTaken } from './queries';
 
 export const storedCorrection: StoredKind<'correction'> = {
@@ -12,11 +13,10 @@ export const storedCorrection: StoredKind<'correction'> = {
       .innerJoin('sites', 'sites.id', 'corrections.siteId')
       .leftJoin('attendance', 'attendance.id', 'attendanceId')
       .select(['attendanceId', 'corrections.siteId', 'name as siteName', 'startAt', 'endAt', 'reason'])
-      .select([
-        sql<string | null>`coalesce(original_clock_out_at, clock_out_at)`.as('autoClosedAt'),
-        sql<boolean>`attendance.mocked is true`.as('mocked'),
-      ])
+      .select(sql<string | null>`coalesce(original_clock_out_at, clock_out_at)`.as('autoClosedAt'))
       .where('corrections.id', '=', id),
+
+  evidence: correctionEvidence,
 
   async onApproved({ db, user, now }, correction) {
     const { id, userId, attendanceId, siteId, startAt, endAt } = correction;

@@ -15,7 +15,11 @@ export const attendance: Feature = {
   screens: {
     Clock: { path: 'clock', title: 'Clock-in', component: ClockScreen },
     MissedDay: { path: 'clock/missed-day', title: 'Missed day', component: MissedDayScreen },
-    AttendanceRecord: { path: 'attendance/:id', title: 'Attendance record', component: AttendanceRecordScreen },
+    AttendanceRecord: {
+      path: 'attendance/:id',
+      title: 'Attendance record',
+      component: AttendanceRecordScreen,
+    },
     RealEnd: { path: 'attendance/:id/correct', title: 'Missed clock-out', component: RealEndScreen },
   },
   tiles: [
