@@ -12,7 +12,7 @@ export function CorrectionReason<Values extends FieldValues, Parsed>(
       multiline
       label="Reason"
       icon="document-text-outline"
-      hint="Once approved, these hours are marked as not GPS-verified."
+      hint="Corrected hours are marked not GPS-verified."
     />
   );
 }

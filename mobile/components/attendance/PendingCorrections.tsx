@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
+import { useScreens } from '@/app/navigation/screens';
 import { Button } from '@/components/common/Button';
 import { Section } from '@/components/common/Section';
 import { RequestLine } from '@/components/requests/RequestLine';
-import { useScreens } from '@/app/navigation/screens';
 import { useMyRequests } from '@/hooks/requests';
 
 const MOST_SHOWN = 3;

@@ -1,7 +1,8 @@
 import type { CalendarDay } from '@lanyard/core/api/team';
-import type { Day } from '@lanyard/core/rules/calendar';
+import { toDate, type Day } from '@lanyard/core/rules/calendar';
 import { sayMonth, shiftMonth, weeksOf } from '@lanyard/core/rules/months';
 import { dayParts, sayDay, sayWeekday } from '@lanyard/core/rules/wording';
+import { isWeekend } from 'date-fns/isWeekend';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Icon } from '@/components/common/Icon';
@@ -105,6 +106,7 @@ function DayCell({
   onChoose,
 }: CellProps): ReactElement {
   const styles = useStyles();
+  const isWorking = !holiday && !isWeekend(toDate(date));
   const said = [
     `${sayWeekday(date)} ${sayDay(date)}`,
     holiday,
@@ -119,12 +121,19 @@ function DayCell({
       onPress={() => onChoose(date)}
       style={({ pressed }) => [
         styles.day,
+        isWorking && styles.working,
         approved > 0 && styles.off,
         isChosen && styles.chosen,
         pressed && styles.pressed,
       ]}
     >
-      <Text variant="strong" centred maxFontSizeMultiplier={LARGEST_TEXT} style={isToday && styles.today}>
+      <Text
+        variant="strong"
+        ink={isWorking ? 'text' : 'muted'}
+        centred
+        maxFontSizeMultiplier={LARGEST_TEXT}
+        style={isToday && styles.today}
+      >
         {dayParts(date).date}
       </Text>
       {holiday ? <Sign of="holiday" /> : null}
@@ -138,7 +147,7 @@ function Sign({ of, words }: { of: keyof typeof SIGNS; words?: string }): ReactE
   const { icon, tone } = SIGNS[of];
   const color = usePalette().tones[tone].text;
   return (
-    <Inline gap={2}>
+    <Inline gap={3}>
       <Icon name={icon} size={12} color={color} />
       {words ? (
         <Text variant="tile" maxFontSizeMultiplier={LARGEST_TEXT} style={{ color }}>
@@ -164,9 +173,10 @@ const useStyles = themed(({ accent, onAccent, field, page, tones }) => ({
     borderColor: page,
     borderRadius: RADIUS + 2,
   },
+  working: { backgroundColor: field },
   off: { backgroundColor: tones.good.fill },
   chosen: { borderColor: accent },
-  pressed: { backgroundColor: field },
+  pressed: { opacity: 0.6 },
   today: { minWidth: 26, color: onAccent, backgroundColor: accent, borderRadius: RADIUS, overflow: 'hidden' },
   legend: { justifyContent: 'center' },
 }));
