@@ -37,13 +37,12 @@ export function exportFileName(kind: ExportKind, { from, to }: Period): string {
 
 export function usualPeriods(
   today: Day,
-): Record<'Last month' | 'This month' | 'This year' | 'Last year', Period> {
+): Record<'Last month' | 'This month' | 'Last year', Period> {
   const lastMonthEnd = shiftDay(monthStart(today), -1);
   const year = yearOf(today);
   return {
     'Last month': { from: monthStart(lastMonthEnd), to: lastMonthEnd },
     'This month': { from: monthStart(today), to: today },
-    'This year': { from: `${year}-01-01`, to: today },
     'Last year': { from: `${year - 1}-01-01`, to: `${year - 1}-12-31` },
   };
 }

@@ -1,17 +1,66 @@
-import { File, Paths } from 'expo-file-system';
+import { refuse, Refused, type Refusal } from '@lanyard/core/rules/refusal';
+import { fetch } from 'expo/fetch';
+import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { TIMEOUT_MS } from '@/constants/timing';
 
-/** Hands the file at a route's address to the person. */
-export type SaveDownload = (
-  from: { uri: string; headers?: Record<string, string> },
-  name: string,
-) => Promise<void>;
+interface Address {
+  uri: string;
+  headers?: Record<string, string>;
+}
 
-export const shareFromPhone: SaveDownload = async ({ uri, headers }, name) => {
-  const file = await File.downloadFileAsync(uri, new File(Paths.cache, name), { headers, idempotent: true });
-  await shareAsync(file.uri);
+/** Hands the file at a route's address to the person: all of it, or none and a refusal that is fit to show. */
+export type SaveDownload = (from: Address, name: string) => Promise<void>;
+
+const NOT_DOWNLOADED = refuse('download_failed', 'The file did not arrive. Check your signal and try again');
+
+/** Unlike axios, fetch gives a file a piece at a time, so a large one may take as long as it keeps coming. */
+async function receive({ uri, headers }: Address, keep: (piece: Uint8Array<ArrayBuffer>) => void): Promise<void> {
+  const controller = new AbortController();
+  function inTime<Result>(step: Promise<Result>): Promise<Result> {
+    const timer = setTimeout(() => controller.abort(), TIMEOUT_MS);
+    return step.finally(() => clearTimeout(timer));
+  }
+
+  try {
+    const response = await inTime(fetch(uri, { headers, credentials: 'include', signal: controller.signal }));
+    if (!response.ok) {
+      const refusal: Refusal = await inTime(response.json());
+      throw new Refused(refusal.code && refusal.message ? refusal : NOT_DOWNLOADED);
+    }
+    const reader = response.body?.getReader();
+    while (reader) {
+      const { done, value } = await inTime(reader.read());
+      if (done) break;
+      keep(value);
+    }
+  } catch (error) {
+    controller.abort();
+    throw error instanceof Refused ? error : new Refused(NOT_DOWNLOADED);
+  }
+}
+
+/** The file is on the phone only while the share sheet is open. Its folder takes along any that a crash left. */
+export const shareFromPhone: SaveDownload = async (from, name) => {
+  const folder = new Directory(Paths.cache, 'downloads');
+  const file = new File(folder, name);
+  file.create({ intermediates: true, overwrite: true });
+  try {
+    const handle = file.open();
+    await receive(from, (piece) => handle.writeBytes(piece)).finally(() => handle.close());
+    await shareAsync(file.uri);
+  } finally {
+    folder.delete();
+  }
 };
 
-export const saveInBrowser: SaveDownload = async ({ uri }, name) => {
-  Object.assign(document.createElement('a'), { href: uri, download: name }).click();
+/** A browser gives no sign of when it has read a blob that it was asked to save. */
+const BLOB_LIFE_MS = 60_000;
+
+export const saveInBrowser: SaveDownload = async (from, name) => {
+  const pieces: BlobPart[] = [];
+  await receive(from, (piece) => pieces.push(piece));
+  const href = URL.createObjectURL(new Blob(pieces, { type: 'application/octet-stream' }));
+  Object.assign(document.createElement('a'), { href, download: name }).click();
+  setTimeout(() => URL.revokeObjectURL(href), BLOB_LIFE_MS);
 };

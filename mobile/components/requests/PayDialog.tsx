@@ -1,3 +1,4 @@
+import { REFERENCE_LENGTH } from '@lanyard/core/api/payouts';
 import { useState, type ReactElement } from 'react';
 import { Confirm } from '@/components/common/Dialog';
 import { FieldFrame } from '@/components/form/FieldFrame';
@@ -26,7 +27,7 @@ export function PayDialog({ figure, payee, onPay, onClose }: Props): ReactElemen
         <TextBox
           label={REFERENCE}
           icon="barcode-outline"
-          maxLength={100}
+          maxLength={REFERENCE_LENGTH}
           autoCorrect={false}
           value={reference}
           onChangeText={setReference}

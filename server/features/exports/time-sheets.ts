@@ -29,13 +29,14 @@ export function attendanceSheet(period: Period): Sheet {
   const settled = sql`case when is_unreviewed then 0 else minutes end`;
   const unreviewed = sql`case when is_unreviewed then minutes else 0 end`;
   return {
+    // No record is longer than 24 hours, which lets the index on the clock-in find those that reach in.
     // "offset 0" has the minutes worked out once a row, and not again for each column that uses them.
     source: sql`users person
       join (
         select *, (auto_closed or mocked) and reviewed_at is null as is_unreviewed,
           case when clock_out_at is null then 0 else ${minutesInside(edges, shift)} end as minutes
         from attendance
-        where clock_in_at >= ${edges.start} - interval '1 day' and clock_in_at < ${edges.end}
+        where clock_in_at >= ${edges.start} - interval '24 hours' and clock_in_at < ${edges.end}
           and (clock_in_at >= ${edges.start} or ${shift.end} > ${edges.start})
         offset 0
       ) record on record.user_id = person.id
@@ -62,10 +63,7 @@ export function attendanceSheet(period: Period): Sheet {
         case when correction_id is not null then 'corrected' end,
         case when clock_out_off_site then 'clocked out off site' end
       )`,
-      'Decision date': sql`case
-        when correction_id is null then reviewed_at::date
-        else (select decided_at::date from requests where requests.id = record.correction_id)
-      end`,
+      'Decision date': sql`reviewed_at::date`,
       'Total hours': totalHoursCell(settled),
       'Total unreviewed hours': totalHoursCell(unreviewed),
     },

@@ -1,3 +1,26 @@
+import { FINANCE } from '@lanyard/core/api/route';
+import { EXPORTERS } from '@lanyard/core/rules/exports';
+import { ExportsScreen } from '@/app/approver/ExportsScreen';
+import { PaymentRunScreen } from '@/app/approver/PaymentRunScreen';
+import { PayoutsScreen } from '@/app/approver/PayoutsScreen';
 import type { Feature } from '../screens';
 
-export const finance: Feature = { screens: {} };
+declare module '../screens' {
+  interface ScreenParams {
+    Payouts: { tab?: 'waiting' | 'runs' | 'leavers' } | undefined;
+    PaymentRun: { id: string };
+    Exports: undefined;
+  }
+}
+
+export const finance: Feature = {
+  screens: {
+    Payouts: { path: 'payouts', title: 'Payouts', roles: FINANCE, component: PayoutsScreen },
+    PaymentRun: { path: 'payouts/runs/:id', title: 'Payment run', roles: FINANCE, component: PaymentRunScreen },
+    Exports: { path: 'exports', title: 'Exports', roles: EXPORTERS, component: ExportsScreen },
+  },
+  tiles: [
+    { section: 'Company', label: 'Payouts', screen: 'Payouts', emblem: { icon: 'cash', hue: 'green' } },
+    { section: 'Company', label: 'Exports', screen: 'Exports', emblem: { icon: 'download', hue: 'blue' } },
+  ],
+};
