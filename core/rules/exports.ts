@@ -35,9 +35,7 @@ export function exportFileName(kind: ExportKind, { from, to }: Period): string {
   return `${kind}-${from}-to-${to}.csv`;
 }
 
-export function usualPeriods(
-  today: Day,
-): Record<'Last month' | 'This month' | 'Last year', Period> {
+export function usualPeriods(today: Day): Record<'Last month' | 'This month' | 'Last year', Period> {
   const lastMonthEnd = shiftDay(monthStart(today), -1);
   const year = yearOf(today);
   return {

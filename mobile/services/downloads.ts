@@ -15,7 +15,10 @@ export type SaveDownload = (from: Address, name: string) => Promise<void>;
 const NOT_DOWNLOADED = refuse('download_failed', 'The file did not arrive. Check your signal and try again');
 
 /** Unlike axios, fetch gives a file a piece at a time, so a large one may take as long as it keeps coming. */
-async function receive({ uri, headers }: Address, keep: (piece: Uint8Array<ArrayBuffer>) => void): Promise<void> {
+async function receive(
+  { uri, headers }: Address,
+  keep: (piece: Uint8Array<ArrayBuffer>) => void,
+): Promise<void> {
   const controller = new AbortController();
   function inTime<Result>(step: Promise<Result>): Promise<Result> {
     const timer = setTimeout(() => controller.abort(), TIMEOUT_MS);
@@ -40,17 +43,20 @@ async function receive({ uri, headers }: Address, keep: (piece: Uint8Array<Array
   }
 }
 
+let underWay = 0;
+
 /** The file is on the phone only while the share sheet is open. Its folder takes along any that a crash left. */
 export const shareFromPhone: SaveDownload = async (from, name) => {
   const folder = new Directory(Paths.cache, 'downloads');
   const file = new File(folder, name);
   file.create({ intermediates: true, overwrite: true });
+  underWay++;
   try {
     const handle = file.open();
     await receive(from, (piece) => handle.writeBytes(piece)).finally(() => handle.close());
     await shareAsync(file.uri);
   } finally {
-    folder.delete();
+    if (--underWay === 0) folder.delete();
   }
 };
 

@@ -30,7 +30,9 @@ export function PaymentRunScreen({ route: { params } }: ScreenProps<'PaymentRun'
           <Stack grow>
             <Heading>{sayCount(run.count, 'payout')}</Heading>
           </Stack>
-          {run.items.every(mayTakeOut) && <Button look="link" label="Cancel run" onPress={() => setLeaving(run.items)} />}
+          {run.items.every(mayTakeOut) && (
+            <Button look="link" label="Cancel run" onPress={() => setLeaving(run.items)} />
+          )}
         </Inline>
       )}
     </>
@@ -43,10 +45,17 @@ export function PaymentRunScreen({ route: { params } }: ScreenProps<'PaymentRun'
         source={source}
         keyOf={({ id }) => id}
         row={(payout) => (
-          <RunItemRow payout={payout} onTakeOut={mayTakeOut(payout) ? () => setLeaving([payout]) : undefined} />
+          <RunItemRow
+            payout={payout}
+            onTakeOut={mayTakeOut(payout) ? () => setLeaving([payout]) : undefined}
+          />
         )}
         header={header}
-        empty={{ icon: 'ban-outline', title: 'This run paid nothing', hint: 'Everything in it was taken out.' }}
+        empty={{
+          icon: 'ban-outline',
+          title: 'This run paid nothing',
+          hint: 'Everything in it was taken out.',
+        }}
         footer={isOpen && <RunActions run={run} />}
       />
       {run && leaving && <TakeOutDialog run={run} payouts={leaving} onClose={() => setLeaving(null)} />}

@@ -17,7 +17,14 @@ export function PayoutsScreen({ route: { params }, navigation }: ScreenProps<'Pa
   return (
     <Frame
       width="full"
-      top={<Tabs label="Payouts" options={TABS} value={value} onChange={(tab) => navigation.setParams({ tab })} />}
+      top={
+        <Tabs
+          label="Payouts"
+          options={TABS}
+          value={value}
+          onChange={(tab) => navigation.setParams({ tab })}
+        />
+      }
     >
       <List />
     </Frame>

@@ -8,9 +8,10 @@ import { Well, type Emblem } from '@/components/common/Well';
 import { KIND_LOOKS } from '@/components/requests/kinds';
 import { download } from '@/hooks/downloads';
 import { FIELDS_WRONG, useSubmit, type Form } from '@/hooks/form';
+import { useIsCramped } from '@/hooks/layout';
 
 const LOOKS: Record<ExportKind, { emblem: Emblem; holds: string }> = {
-  attendance: { emblem: { icon: 'location', hue: 'blue' }, holds: 'Hours clocked, with unreviewed hours apart' },
+  attendance: { emblem: { icon: 'location', hue: 'blue' }, holds: 'Hours clocked at each site' },
   overtime: { emblem: KIND_LOOKS.overtime.emblem, holds: 'Approved hours' },
   leave: { emblem: KIND_LOOKS.leave.emblem, holds: 'Approved days, paid and unpaid' },
   claims: { emblem: KIND_LOOKS.claim.emblem, holds: 'Claims approved on these days' },
@@ -20,6 +21,7 @@ const LOOKS: Record<ExportKind, { emblem: Emblem; holds: string }> = {
 
 export function ExportRow({ kind, form }: { kind: ExportKind; form: Form<Period> }): ReactElement {
   const { emblem, holds } = LOOKS[kind];
+  const sign = !useIsCramped() && <Icon name="download-outline" size={22} />;
   const { run, isBusy, refusal } = useSubmit(form, (period) =>
     download('getExport', { params: { kind }, query: period }, exportFileName(kind, period)),
   );
@@ -31,7 +33,7 @@ export function ExportRow({ kind, form }: { kind: ExportKind; form: Form<Period>
         leading={<Well {...emblem} />}
         title={EXPORTS[kind].name}
         lines={[holds]}
-        trailing={isBusy ? <ActivityIndicator size={22} aria-label="Working" /> : <Icon name="download-outline" size={22} />}
+        trailing={isBusy ? <ActivityIndicator size={22} aria-label="Working" /> : sign}
         onPress={() => run()}
       />
       {refusal && refusal !== FIELDS_WRONG && <Notice message={refusal.message} />}

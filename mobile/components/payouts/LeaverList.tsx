@@ -24,7 +24,11 @@ export function LeaverList(): ReactElement {
       <Row
         leading={<Avatar name={leaver.displayName} />}
         title={leaver.displayName}
-        lines={leaver.bankLast4 ? [`To ${sayBank(leaver.bankLast4)}`] : ['No bank account on file', 'An administrator can add it']}
+        lines={
+          leaver.bankLast4
+            ? [`To ${sayBank(leaver.bankLast4)}`]
+            : ['No bank account on file', 'An administrator can add it']
+        }
         figure={sayMoney(leaver.available)}
         onPress={refusal ? undefined : () => setChosen(leaver)}
       />
@@ -40,7 +44,10 @@ export function LeaverList(): ReactElement {
         row={row}
         header={
           source.items.length > 0 && (
-            <Notice tone="neutral" message="These people left with money in their wallets. Choose one to raise their final withdrawal." />
+            <Notice
+              tone="neutral"
+              message="These people left with money in their wallets. Choose one to raise their final withdrawal."
+            />
           )
         }
         empty={{

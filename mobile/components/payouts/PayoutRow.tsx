@@ -20,13 +20,17 @@ function cautionAbout({ userId, paidAt, bankLast4, bankChanged }: Payout, payerI
   return bankChanged ? 'Their account has since changed' : null;
 }
 
-/** What both rows show. Where there is room, the facts stand in columns. */
+/** What both rows show. Where there is room, the facts share one line. */
 function useContent(payout: Payout): { title: string; figure: string; lines: string[]; children: ReactNode } {
   const isWide = useIsWide();
   const sayMoney = useSayMoney();
   const caution = cautionAbout(payout, useHome().user.id);
   const { payeeName, amount, submittedAt, bankLast4 } = payout;
-  const facts = [kindOf(payout).name, sayDay(dayOf(submittedAt)), ...(bankLast4 ? [`To ${sayBank(bankLast4)}`] : [])];
+  const facts = [
+    kindOf(payout).name,
+    sayDay(dayOf(submittedAt)),
+    ...(bankLast4 ? [`To ${sayBank(bankLast4)}`] : []),
+  ];
   return {
     title: payeeName,
     figure: sayMoney(amount),
@@ -62,7 +66,11 @@ export function WaitingRow({ payout, ticked, onChange }: WaitingProps): ReactEle
           <TickRow {...content} ticked={ticked} onChange={onChange} />
         )}
       </Stack>
-      <IconButton icon="chevron-forward" label={`Open ${content.figure} for ${content.title}`} onPress={useOpen(payout)} />
+      <IconButton
+        icon="chevron-forward"
+        label={`Open ${content.figure} for ${content.title}`}
+        onPress={useOpen(payout)}
+      />
     </Inline>
   );
 }
@@ -75,7 +83,11 @@ export function RunItemRow({ payout, onTakeOut }: { payout: Payout; onTakeOut?: 
         <Row {...content} onPress={useOpen(payout)} />
       </Stack>
       {onTakeOut && (
-        <IconButton icon="remove-circle-outline" label={`Take out ${content.figure} for ${content.title}`} onPress={onTakeOut} />
+        <IconButton
+          icon="remove-circle-outline"
+          label={`Take out ${content.figure} for ${content.title}`}
+          onPress={onTakeOut}
+        />
       )}
     </Inline>
   );

@@ -1,4 +1,5 @@
 import { dayOf } from '@lanyard/core/rules/calendar';
+import { runName } from '@lanyard/core/rules/payouts';
 import { sayCount } from '@lanyard/core/rules/wording';
 import type { ReactElement } from 'react';
 import { useScreens } from '@/app/navigation/screens';
@@ -8,7 +9,6 @@ import { Row } from '@/components/common/Row';
 import { useSayMoney } from '@/hooks/home';
 import { usePaymentRuns } from '@/hooks/payouts';
 import { RunPill } from './RunPill';
-import { runName } from '@lanyard/core/rules/payouts';
 
 export function RunList(): ReactElement {
   const screens = useScreens();
@@ -22,7 +22,10 @@ export function RunList(): ReactElement {
         <Row
           leading={<DateBlock day={dayOf(run.createdAt)} />}
           title={runName(run)}
-          lines={[run.count > 0 && sayCount(run.count, 'payout'), run.reference !== runName(run) && run.reference]}
+          lines={[
+            run.count > 0 && sayCount(run.count, 'payout'),
+            run.reference !== runName(run) && run.reference,
+          ]}
           figure={run.count > 0 ? sayMoney(run.total) : undefined}
           trailing={<RunPill run={run} />}
           onPress={() => screens.navigate('PaymentRun', { id: run.id })}
@@ -32,7 +35,11 @@ export function RunList(): ReactElement {
         icon: 'albums-outline',
         title: 'No payment runs yet',
         hint: 'A run gathers payouts into one file for the bank, and pays them under one reference.',
-        action: { label: 'Choose payouts', look: 'plain', onPress: () => screens.navigate('Payouts', { tab: 'waiting' }) },
+        action: {
+          label: 'Choose payouts',
+          look: 'plain',
+          onPress: () => screens.navigate('Payouts', { tab: 'waiting' }),
+        },
       }}
     />
   );

@@ -32,9 +32,15 @@ export function RunSummary({ run }: { run: PaymentRun }): ReactElement {
       <Steps gap={12}>
         <FactRow icon="flag-outline" label={`Started by ${createdByName}`} value={sayInstant(createdAt)} />
         {exportedAt !== null && (
-          <FactRow icon="download-outline" label={`Exported by ${exportedByName}`} value={sayInstant(exportedAt)} />
+          <FactRow
+            icon="download-outline"
+            label={`Exported by ${exportedByName}`}
+            value={sayInstant(exportedAt)}
+          />
         )}
-        {paidAt !== null && <FactRow icon="checkmark-done" label={`Paid by ${paidByName}`} value={sayInstant(paidAt)} />}
+        {paidAt !== null && (
+          <FactRow icon="checkmark-done" label={`Paid by ${paidByName}`} value={sayInstant(paidAt)} />
+        )}
         {reference !== null && <FactRow icon="barcode-outline" label="Reference" value={reference} />}
       </Steps>
     </Card>

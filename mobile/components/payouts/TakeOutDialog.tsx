@@ -18,7 +18,7 @@ export function TakeOutDialog({ run, payouts, onClose }: Props): ReactElement {
   const write = useWrite('takeOutOfPaymentRun');
   const sayMoney = useSayMoney();
   const figure = sayMoney(totalOf(payouts));
-  const [only] = payouts.length === 1 ? payouts : [];
+  const [only] = payouts.length < run.count ? payouts : [];
 
   async function takeOut(): Promise<void> {
     await write({ params: { id: run.id }, body: { requestIds: payouts.map(({ id }) => id) } });
@@ -28,7 +28,7 @@ export function TakeOutDialog({ run, payouts, onClose }: Props): ReactElement {
   return (
     <Confirm
       title={only ? `Take out ${figure} for ${only.payeeName}?` : `Cancel this run of ${figure}?`}
-      message={`${only ? 'It' : 'Everything in it'} goes back to wait, and can then be paid again.`}
+      message={`${only ? 'It' : 'Everything in it'} goes back to “To pay”.`}
       confirm={only ? 'Take out' : 'Cancel run'}
       cancel="Keep"
       danger
@@ -36,7 +36,10 @@ export function TakeOutDialog({ run, payouts, onClose }: Props): ReactElement {
       onClose={onClose}
     >
       {run.exportedAt !== null && (
-        <Notice tone="pending" message="This run has been exported. Go on only if the bank has not sent this money." />
+        <Notice
+          tone="pending"
+          message="This run has been exported. Go on only if the bank has not sent this money."
+        />
       )}
     </Confirm>
   );

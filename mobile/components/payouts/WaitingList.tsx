@@ -26,7 +26,9 @@ export function WaitingList(): ReactElement {
 
   const startRun = useWrite('startPaymentRun');
   const start = useTask(async () => {
-    const run = await startRun({ body: { requestIds: chosen.length > 0 ? chosen.map(({ id }) => id) : undefined } });
+    const run = await startRun({
+      body: { requestIds: chosen.length > 0 ? chosen.map(({ id }) => id) : undefined },
+    });
     setTicks({});
     screens.navigate('PaymentRun', { id: run.id });
   });
@@ -49,7 +51,9 @@ export function WaitingList(): ReactElement {
         title: 'Nothing to pay',
         hint: 'Withdrawals and approved medical amounts wait here until a payment run takes them.',
       }}
-      footer={(count > 0 || start.refusal) && <TaskButton task={start} label={label} disabled={count === 0} />}
+      footer={
+        (count > 0 || start.refusal) && <TaskButton task={start} label={label} disabled={count === 0} />
+      }
     />
   );
 }

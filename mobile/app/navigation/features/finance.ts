@@ -16,7 +16,12 @@ declare module '../screens' {
 export const finance: Feature = {
   screens: {
     Payouts: { path: 'payouts', title: 'Payouts', roles: FINANCE, component: PayoutsScreen },
-    PaymentRun: { path: 'payouts/runs/:id', title: 'Payment run', roles: FINANCE, component: PaymentRunScreen },
+    PaymentRun: {
+      path: 'payouts/runs/:id',
+      title: 'Payment run',
+      roles: FINANCE,
+      component: PaymentRunScreen,
+    },
     Exports: { path: 'exports', title: 'Exports', roles: EXPORTERS, component: ExportsScreen },
   },
   tiles: [
