@@ -19,17 +19,18 @@ export async function fileClaim(
   category: ClaimCategory,
   amount: string,
   description: string,
+  { receipt, mocked }: { receipt?: Buffer; mocked?: boolean } = {},
 ): Promise<Claim> {
   const act = as(person, offset, '13:10');
   const photo = await act('uploadPhoto', {
-    file: { name: 'receipt.jpg', bytes: await drawReceipt(SHOPS[category], amount) },
+    file: { name: 'receipt.jpg', bytes: receipt ?? (await drawReceipt(SHOPS[category], amount)) },
   });
   const { id } = await act('createClaim', {
     body: { category, amount, description, expenseDate: day(offset), photoIds: [photo.id] },
   });
   return act('submitClaim', {
     params: { id },
-    body: { lat: sites.bridge.lat + 0.0009, lng: sites.bridge.lng, accuracyM: 18 },
+    body: { lat: sites.bridge.lat + 0.0009, lng: sites.bridge.lng, accuracyM: 18, mocked },
   });
 }
 

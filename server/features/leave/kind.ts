@@ -1,4 +1,5 @@
 import type { StoredKind } from '../requests/kind';
+import { leaveEvidence } from './evidence';
 
 export const storedLeave: StoredKind<'leave'> = {
   ownFields: (db, id) =>
@@ -7,4 +8,5 @@ export const storedLeave: StoredKind<'leave'> = {
       .innerJoin('leaveTypes', 'leaveTypes.id', 'leaveTypeId')
       .select(['leaveTypeId', 'name as leaveTypeName', 'startDate', 'endDate', 'halfDay', 'days', 'reason'])
       .where('leaveRequests.id', '=', id),
+  evidence: leaveEvidence,
 };

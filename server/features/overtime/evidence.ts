@@ -17,10 +17,11 @@ const notClocked = defineWarning<{ minutes: number }>({
   label: 'Hours not clocked',
   topic: 'count',
   // Hours that are still to come cannot have been clocked, so only those that have passed are compared.
+  // `offset 0` has the two bounds worked out once, and not again at each use.
   find: (now) => sql`
     select gap.minutes
     from overtime_requests,
-      lateral (select ${START} as since, least(${END}, ${now}) as until) asked,
+      lateral (select ${START} as since, least(${END}, ${now}) as until offset 0) asked,
       lateral (
         select round(extract(epoch from
           until - since - coalesce(sum(least(end_at, until) - greatest(start_at, since)), '0')

@@ -31,7 +31,15 @@ function isOneOf(types: TargetType[]): RawBuilder<boolean> {
   return sql`target_type = any (${sql.lit(`{${types.join()}}`)})`;
 }
 
-/** The sort key of each request that waits for this person. */
+/**
+ * Keeps a value from the planner. If it saw the values that narrow the inbox, it would always expect a fresh
+ * plan to beat the prepared one, and planning this query takes several times longer than running it.
+ */
+function unseen<Value>(value: RawBuilder<Value>, type: string): RawBuilder<Value> {
+  return sql`(select ${value}::${sql.raw(type)})`;
+}
+
+/** The sort key of each request that waits for this person. One in a payment run waits for the run. */
 function waitingFor({
   userId,
   isFinance,
@@ -44,10 +52,11 @@ function waitingFor({
   const forFinance = isOneOf(typesWhere(({ decider }) => decider === 'finance'));
   return sql<never>`(
     select ${key} from reporting_lines(${today}::date) line join requests using (user_id)
-    where line.manager_id = ${userId} and status = 'pending' and not (${forFinance})
+    where line.manager_id = ${unseen(userId, 'uuid')} and status = 'pending' and not (${forFinance})
     union all
     select ${key} from requests
-    where ${isFinance} and user_id <> ${userId} and status = 'pending' and ${forFinance}
+    where ${unseen(isFinance, 'boolean')} and user_id <> ${userId}
+      and status = 'pending' and ${forFinance} and payment_run_id is null
   )`.as('waiting');
 }
 
@@ -64,11 +73,11 @@ const selectInbox = prepare(
   (db, { targetType, canWait, afterAt, afterId, rows, now, ...decider }: Slots<InboxPage>) => {
     const order = sql`waiting.can_wait, waiting.submitted_at, waiting.id`;
     let keys = db.selectFrom(waitingFor(decider)).selectAll();
-    if (targetType) keys = keys.where('targetType', '=', targetType);
+    if (targetType) keys = keys.where('targetType', '=', unseen(targetType, 'text'));
     keys = keys
       .where(sql<boolean>`(${order}) > (${canWait}, ${afterAt}, ${afterId})`)
       .orderBy(order)
-      .limit(rows);
+      .limit(unseen(rows, 'int'));
 
     return selectRequests(db)
       .innerJoin(keys.as('waiting'), 'waiting.id', 'requests.id')
