@@ -91,6 +91,7 @@ export const rejection = verdict.extend({
 });
 
 export const MOST_APPROVED_AT_ONCE = 100;
+export const TOO_MANY_AT_ONCE = `Approve at most ${MOST_APPROVED_AT_ONCE} at once`;
 const NONE_CHOSEN = 'Choose the requests to approve';
 
 const rowKey = requestRow.pick({ targetType: true, targetId: true });
@@ -159,7 +160,7 @@ export const requestRoutes = defineRoutes({
       requests: z
         .array(seenRequest, NONE_CHOSEN)
         .min(1, NONE_CHOSEN)
-        .max(MOST_APPROVED_AT_ONCE, `Approve at most ${MOST_APPROVED_AT_ONCE} at once`),
+        .max(MOST_APPROVED_AT_ONCE, TOO_MANY_AT_ONCE),
     }),
     answer: severalApproved,
   },

@@ -1,35 +1,31 @@
-import { KINDS, TARGET_TYPES } from '@lanyard/core/rules/kinds';
+import { typesDecidedBy } from '@lanyard/core/rules/inbox';
+import { KINDS } from '@lanyard/core/rules/kinds';
 import { useState, type ReactElement } from 'react';
-import { useScreens } from '@/app/navigation/screens';
 import { Chips, type Option } from '@/components/common/Chips';
-import { ListPage } from '@/components/common/ListPage';
-import { RequestLine } from '@/components/requests/RequestLine';
-import { useInbox, type InboxFilter } from '@/hooks/approvals';
-
-const FILTERS: Option<InboxFilter>[] = [
-  { value: 'all', label: 'All' },
-  ...TARGET_TYPES.map((value) => ({ value, label: KINDS[value].plural })),
-];
+import { Tabs } from '@/components/common/Tabs';
+import { DecidedList } from '@/components/requests/DecidedList';
+import { WaitingList } from '@/components/requests/WaitingList';
+import type { InboxFilter } from '@/hooks/approvals';
+import { useHome } from '@/hooks/home';
 
 export function ApprovalsScreen(): ReactElement {
-  const screens = useScreens();
-  const [inbox, setInbox] = useState<InboxFilter>('all');
-  return (
-    <ListPage
-      source={useInbox(inbox)}
-      keyOf={({ targetId }) => targetId}
-      row={(row) => (
-        <RequestLine
-          row={row}
-          onPress={() => screens.navigate('Request', { targetType: row.targetType, id: row.targetId, inbox })}
-        />
+  const { user, toDecide } = useHome();
+  const [showsDecided, setShowsDecided] = useState(false);
+  const [filter, setFilter] = useState<InboxFilter>('all');
+
+  const tabs = [
+    { value: false, label: toDecide > 0 ? `Waiting (${toDecide})` : 'Waiting' },
+    { value: true, label: 'Decided' },
+  ];
+  const kinds = typesDecidedBy(user).map((value) => ({ value, label: KINDS[value].plural }));
+  const filters: Option<InboxFilter>[] = [{ value: 'all', label: 'All' }, ...kinds];
+  const top = (
+    <>
+      <Tabs label="Approvals" options={tabs} value={showsDecided} onChange={setShowsDecided} />
+      {kinds.length > 1 && (
+        <Chips oneLine label="Kind" options={filters} value={filter} onChange={setFilter} />
       )}
-      top={<Chips oneLine label="Kind" options={FILTERS} value={inbox} onChange={setInbox} />}
-      empty={{
-        icon: 'checkmark-done-outline',
-        title: 'Nothing to decide',
-        hint: 'Requests that wait for you show here.',
-      }}
-    />
+    </>
   );
+  return showsDecided ? <DecidedList filter={filter} top={top} /> : <WaitingList filter={filter} top={top} />;
 }

@@ -13,6 +13,8 @@ import { Place } from '@/components/map/Place';
 import { PhotoStrip } from '@/components/photos/PhotoStrip';
 import { DecisionBar } from '@/components/requests/DecisionBar';
 import { Facts } from '@/components/requests/Facts';
+import { Findings } from '@/components/requests/Findings';
+import { HoursChart } from '@/components/requests/HoursChart';
 import { KIND_LOOKS } from '@/components/requests/kinds';
 import { StatusPill } from '@/components/requests/StatusPill';
 import { TakeBackButton } from '@/components/requests/TakeBackButton';
@@ -52,9 +54,11 @@ function Details({ request }: { request: RequestDetail }): ReactElement {
   const { user, company } = useHome();
   const kind = kindOf(request);
   const { emblem, photosAre = 'Photos', OwnerActions } = KIND_LOOKS[request.targetType];
-  const { status, paidAt, requesterName, waitingFor, photoIds, timeline } = request;
+  const { status, paidAt, requesterName, waitingFor, photoIds, timeline, evidence } = request;
   const isMine = request.userId === user.id;
   const pin = kind.pin?.(request);
+  const warnings = evidence?.findings.filter(({ needsLook }) => needsLook) ?? [];
+  const notes = evidence?.findings.filter(({ needsLook }) => !needsLook) ?? [];
 
   return (
     <>
@@ -71,8 +75,18 @@ function Details({ request }: { request: RequestDetail }): ReactElement {
             message="Nobody can decide this yet. It will wait until your administrator names an approver."
           />
         )}
+        {request.paymentRunId && !paidAt && (
+          <Notice tone="neutral" message="This is in a payment run, and will be marked paid with it." />
+        )}
+        <Findings findings={warnings} />
+        {evidence?.hours && <HoursChart hours={evidence.hours} />}
         <Facts facts={factsOf(request, company.currency)} />
       </Stack>
+      {notes.length > 0 && (
+        <Section title="Evidence">
+          <Findings findings={notes} />
+        </Section>
+      )}
       {isMine && OwnerActions && <OwnerActions request={request} />}
       {photoIds.length > 0 && (
         <Section title={photosAre}>

@@ -14,6 +14,7 @@ import { useWhereabouts } from '@/hooks/location';
 import { keepDraft, type LocalDraft } from '@/stores/drafts';
 import { showToast } from '@/stores/toast';
 import { ClaimFields } from './ClaimFields';
+import { DuplicateNotice } from './DuplicateNotice';
 
 export function ClaimEditor({ draft, deletable }: { draft: LocalDraft; deletable?: boolean }): ReactElement {
   const { id } = draft;
@@ -35,13 +36,16 @@ export function ClaimEditor({ draft, deletable }: { draft: LocalDraft; deletable
   });
 
   const footer = (
-    <SubmitButton
-      control={form.control}
-      task={submit}
-      label="Submit"
-      whenOffline="You are offline, so this cannot be submitted yet. It is saved on this phone as you type."
-      beside={<Button look="plain" label="Save draft" disabled={submit.isBusy} onPress={save.run} />}
-    />
+    <>
+      <DuplicateNotice id={id} form={form} />
+      <SubmitButton
+        control={form.control}
+        task={submit}
+        label="Submit"
+        whenOffline="You are offline, so this cannot be submitted yet. It is saved on this phone as you type."
+        beside={<Button look="plain" label="Save draft" disabled={submit.isBusy} onPress={save.run} />}
+      />
+    </>
   );
   return (
     <Page footer={footer}>

@@ -4,7 +4,7 @@ import { Card } from '@/components/common/Card';
 import { FactRow } from '@/components/common/FactRow';
 import type { IconName } from '@/components/common/Icon';
 
-const ICONS: Record<Fact['topic'], IconName> = {
+export const TOPIC_ICONS: Record<Fact['topic'], IconName> = {
   money: 'cash-outline',
   type: 'pricetag-outline',
   date: 'calendar-outline',
@@ -20,7 +20,7 @@ export function Facts({ facts }: { facts: Fact[] }): ReactElement {
   return (
     <Card>
       {facts.map(({ topic, label, value }) => (
-        <FactRow key={label} icon={ICONS[topic]} label={label} value={value} />
+        <FactRow key={label} icon={TOPIC_ICONS[topic]} label={label} value={value} />
       ))}
     </Card>
   );

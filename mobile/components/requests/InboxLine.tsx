@@ -1,0 +1,48 @@
+import type { InboxRow } from '@lanyard/core/api/requests';
+import type { Day } from '@lanyard/core/rules/calendar';
+import { sayWait } from '@lanyard/core/rules/inbox';
+import type { ReactElement } from 'react';
+import { Icon } from '@/components/common/Icon';
+import { Inline } from '@/components/common/Layout';
+import { Row } from '@/components/common/Row';
+import { Text } from '@/components/common/Text';
+import { TickRow } from '@/components/common/TickRow';
+import { Well } from '@/components/common/Well';
+import { usePalette } from '@/theme';
+import { KIND_LOOKS } from './kinds';
+
+interface Props {
+  row: InboxRow;
+  today: Day;
+  /** Given, the row is a checkbox. */
+  ticked?: boolean;
+  onPress: () => void;
+}
+
+/** A request that waits for me: whose, for what, for how long, and what needs a look. */
+export function InboxLine({ row, today, ticked, onPress }: Props): ReactElement {
+  const { pending } = usePalette().tones;
+  const content = {
+    title: row.requesterName,
+    lines: [row.title, row.when],
+    figure: row.figure,
+    trailing: (
+      <Text variant="caption" ink="muted">
+        {sayWait(row.submittedAt, today)}
+      </Text>
+    ),
+    children: row.warnings.map((warning) => (
+      <Inline key={warning} gap={4} style={{ maxWidth: '100%' }}>
+        <Icon name="warning" size={14} color={pending.text} />
+        <Text variant="tile" ink="pending">
+          {warning}
+        </Text>
+      </Inline>
+    )),
+  };
+  return ticked === undefined ? (
+    <Row {...content} leading={<Well {...KIND_LOOKS[row.targetType].emblem} />} onPress={onPress} />
+  ) : (
+    <TickRow {...content} ticked={ticked} onChange={onPress} />
+  );
+}
