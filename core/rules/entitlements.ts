@@ -1,4 +1,5 @@
 import type { LeaveBalance } from '../api/leave';
+import { yearOf, type Day } from './calendar';
 import { refuse, type Refusal } from './refusal';
 import { sayCount } from './wording';
 
@@ -16,6 +17,12 @@ export function checkEntitlement(days: number, personName: string, spent: Spent)
     `${personName} has ${sayCount(gone, 'day')} ${how} in ${year}, so the entitlement cannot be below ${least}`,
     'entitledDays',
   );
+}
+
+/** The year whose end is nearest. */
+export function yearToClose(today: Day): number {
+  const year = yearOf(today);
+  return today < `${year}-07-01` ? year - 1 : year;
 }
 
 export interface CarryState {

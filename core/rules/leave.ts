@@ -36,6 +36,16 @@ export function sayLeaveType(name: string): string {
   return /\bleave\b/i.test(name) ? name : `${name} leave`;
 }
 
+/** Empty when no days were carried into or out of the year. */
+export function sayCarried({ year, carriedInDays, carriedOutDays }: LeaveBalance): string {
+  return [
+    carriedInDays > 0 && `${sayCount(carriedInDays, 'day')} carried from ${year - 1}`,
+    carriedOutDays > 0 && `${sayCount(carriedOutDays, 'day')} carried into ${year + 1}`,
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
+
 export function daysLeft(balance: Pick<LeaveBalance, 'entitledDays' | 'usedDays' | 'pendingDays'>): number {
   return balance.entitledDays - balance.usedDays - balance.pendingDays;
 }

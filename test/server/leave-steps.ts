@@ -22,8 +22,6 @@ export async function leaveOffice(company: TestCompany) {
   };
 }
 
-export type LeaveOffice = Awaited<ReturnType<typeof leaveOffice>>;
-
 export async function annualBalance(person: Client, year?: number) {
   return (await person.call('listLeaveBalances', { query: { year } })).items[0];
 }

@@ -1,0 +1,84 @@
+import type { PersonBalance } from '@lanyard/core/api/leave-admin';
+import { daysLeft, sayCarried } from '@lanyard/core/rules/leave';
+import { sayCount } from '@lanyard/core/rules/wording';
+import { useState, type ReactElement } from 'react';
+import { useScreens } from '@/app/navigation/screens';
+import { Chips, type Option } from '@/components/common/Chips';
+import { Stack } from '@/components/common/Layout';
+import { ListPage } from '@/components/common/ListPage';
+import { Pill } from '@/components/common/Pill';
+import { Row } from '@/components/common/Row';
+import { SearchBox } from '@/components/form/SearchBox';
+import { ImportRow } from '@/components/leave/ImportRow';
+import { NotListed } from '@/components/leave/NotListed';
+import { YearSwitcher } from '@/components/leave/YearSwitcher';
+import { useLeaveTypes, useThisYear } from '@/hooks/leave';
+import { usePages } from '@/hooks/server';
+
+export function EntitlementsScreen(): ReactElement {
+  const types = useLeaveTypes();
+  const [first] = types.items;
+  return first ? <Entitlements types={types.options} firstTypeId={first.id} /> : <NotListed source={types} />;
+}
+
+function Entitlements({
+  types,
+  firstTypeId,
+}: {
+  types: Option<string>[];
+  firstTypeId: string;
+}): ReactElement {
+  const screens = useScreens();
+  const [year, setYear] = useState(useThisYear());
+  const [leaveTypeId, setLeaveTypeId] = useState(firstTypeId);
+  const [q, search] = useState('');
+  return (
+    <ListPage
+      width="full"
+      source={usePages(
+        'listEntitlements',
+        { query: { leaveTypeId, year, q } },
+        { keepLast: true, stored: !q },
+      )}
+      keyOf={({ userId }) => userId}
+      row={(balance) => <PersonRow balance={balance} />}
+      header={
+        <Stack gap={8}>
+          <ImportRow kind="entitlements" hint="Days entitled and already taken" />
+          <YearSwitcher title="Days per person" year={year} onChange={setYear} />
+          <Chips oneLine label="Leave type" options={types} value={leaveTypeId} onChange={setLeaveTypeId} />
+          <SearchBox label="Search people" onSearch={search} />
+        </Stack>
+      }
+      empty={{
+        icon: 'people-outline',
+        title: 'Nobody matches',
+        hint: 'Search by name, e-mail or employee number.',
+      }}
+      create={{
+        label: 'Set for everyone',
+        icon: 'people-outline',
+        onPress: () => screens.navigate('SetEntitlement', { year: String(year), leaveTypeId }),
+      }}
+    />
+  );
+}
+
+function PersonRow({ balance }: { balance: PersonBalance }): ReactElement {
+  const screens = useScreens();
+  const { userId, leaveTypeId, year, displayName, email, grantedDays, entitledDays, usedDays, pendingDays } =
+    balance;
+  return (
+    <Row
+      title={displayName}
+      lines={[
+        email,
+        entitledDays > 0 && `${usedDays} used · ${pendingDays} pending · ${daysLeft(balance)} left`,
+        sayCarried(balance),
+      ]}
+      figure={grantedDays === null ? undefined : sayCount(grantedDays, 'day')}
+      trailing={grantedDays === null && <Pill label="Not set" tone="pending" />}
+      onPress={() => screens.navigate('SetEntitlement', { year: String(year), leaveTypeId, userId })}
+    />
+  );
+}
