@@ -22,6 +22,9 @@ const person = user.extend({
 });
 export type Person = z.output<typeof person>;
 
+const personWithSites = person.extend({ sites: z.array(z.object({ id, name: z.string() })) });
+export type PersonWithSites = z.output<typeof personWithSites>;
+
 const NO_EMAIL = 'Enter the work e-mail address, such as name@example.com';
 const NO_ROLE = `A role is one of ${ROLES.join(', ')}`;
 
@@ -86,10 +89,10 @@ export const peopleRoutes = defineRoutes({
   getUser: {
     method: 'GET',
     path: '/admin/users/:id',
-    summary: 'One person',
+    summary: 'One person, with the sites assigned to them by name',
     access: ADMIN,
     params: byId,
-    answer: person,
+    answer: personWithSites,
   },
   updateUser: {
     method: 'PATCH',

@@ -35,6 +35,11 @@ export const AUDIT_TOPICS = {
 } satisfies Record<string, { name: string; fields: AuditField[] }>;
 export type AuditTopic = keyof typeof AUDIT_TOPICS;
 
+export function topicOf(field: AuditField): AuditTopic | undefined {
+  const topics = Object.keys(AUDIT_TOPICS) as AuditTopic[];
+  return topics.find((topic) => AUDIT_TOPICS[topic].fields.some((its) => its === field));
+}
+
 /** A first value stands alone. */
 export function sayChange({ was, became }: { was: string | null; became: string | null }): string {
   return was === null ? (became ?? '') : `${was} → ${became ?? 'none'}`;

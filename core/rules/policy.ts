@@ -13,8 +13,8 @@ export function limitUnset(limit: string): Refusal {
 }
 
 export const LIMIT_NAMES: Record<keyof Policy, string> = {
-  claimMaxPerItem: 'Most for one claim',
-  medicalAnnualCap: 'Medical cap for a year',
+  claimMaxPerItem: 'Largest claim',
+  medicalAnnualCap: 'Yearly medical cap',
   minWithdrawal: 'Smallest withdrawal',
 };
 

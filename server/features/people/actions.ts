@@ -1,7 +1,6 @@
 import type { Person, PersonFields } from '@lanyard/core/api/people';
 import { withRoles } from '@lanyard/core/rules/people';
 import { found, Refused } from '@lanyard/core/rules/refusal';
-import type { Call } from '../../platform/call';
 import { endSessions } from '../../platform/sessions';
 import { audit, type AuditedCall } from '../audit/log';
 import { emailTaken, planPeople, type PersonPatch } from './plan';
@@ -29,7 +28,7 @@ export async function addPerson(call: AuditedCall, fields: PersonFields): Promis
 /** Also ends a first sign-in that is under way, which would otherwise go on to make a link. */
 export async function unlinkPerson(call: AuditedCall, id: string): Promise<Person> {
   const person = await changePerson(call, { id, linked: false });
-  await endSessions(call as Call, [id]);
+  await endSessions(call, [id]);
   return person;
 }
 

@@ -1,5 +1,5 @@
 import type { Page } from '@lanyard/core/api/paging';
-import type { PeopleQuery, Person } from '@lanyard/core/api/people';
+import type { PeopleQuery, Person, PersonWithSites } from '@lanyard/core/api/people';
 import { yearOf, type Day } from '@lanyard/core/rules/calendar';
 import type { Need } from '@lanyard/core/rules/people';
 import { found } from '@lanyard/core/rules/refusal';
@@ -43,6 +43,16 @@ export async function loadPerson(call: AuditedCall, id: string): Promise<Person>
   return found(await findPerson(call, id));
 }
 
+export async function loadPersonWithSites(call: AuditedCall, id: string): Promise<PersonWithSites> {
+  const sites = call.db
+    .selectFrom('siteAssignments')
+    .innerJoin('sites', 'sites.id', 'siteId')
+    .select(['id', 'name'])
+    .where('userId', '=', id)
+    .orderBy('name');
+  return { ...(await loadPerson(call, id)), sites: await sites.execute() };
+}
+
 /** True for a row of `users` that lacks the thing. The checklist counts these, and the list shows them. */
 export function lacks(need: Need, today: Day): RawBuilder<boolean> {
   return {
@@ -53,7 +63,7 @@ export function lacks(need: Need, today: Day): RawBuilder<boolean> {
       select from site_assignments join sites on sites.id = site_id where user_id = users.id and sites.active
     )`,
     entitlement: sql<boolean>`not exists (
-      select from entitlements where user_id = users.id and year = ${yearOf(today)}
+      select from entitlements where user_id = users.id and year = ${yearOf(today)} and not only_carried
     )`,
   }[need];
 }

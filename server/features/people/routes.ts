@@ -4,12 +4,12 @@ import type { Handlers } from '../../platform/http/handlers';
 import { endActingManager, listActingManagers, nameActingManager } from './acting';
 import { addPerson, changePerson, liftLockout, unlinkPerson } from './actions';
 import { deactivate, looseEndsOf } from './leavers';
-import { listPeople, loadPerson } from './queries';
+import { listPeople, loadPersonWithSites } from './queries';
 
 export const peopleHandlers: Handlers<typeof peopleRoutes> = {
   listUsers: (call, { query }) => listPeople(call, query),
   createUser: (call, { body }) => addPerson(call, body),
-  getUser: (call, { params }) => loadPerson(call, params.id),
+  getUser: (call, { params }) => loadPersonWithSites(call, params.id),
   updateUser: (call, { params, body }) => changePerson(call, { ...body, id: params.id }),
   unlinkUser: (call, { params }) => unlinkPerson(call, params.id),
   unlockUser: (call, { params }) => liftLockout(call, params.id),

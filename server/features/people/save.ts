@@ -1,6 +1,5 @@
 import type { Person } from '@lanyard/core/api/people';
 import { sql } from 'kysely';
-import type { Call } from '../../platform/call';
 import type { Database } from '../../platform/database/connection';
 import { endSessions } from '../../platform/sessions';
 import { audit, type AuditedCall } from '../audit/log';
@@ -19,7 +18,7 @@ export async function savePeople(call: AuditedCall, plan: readonly Row[]): Promi
     call.db,
     rows.filter(({ changes }) => changes.some(({ field }) => field === 'sites')),
   );
-  await endSessions(call as Call, idsOf(rows.filter(losesSessions)));
+  await endSessions(call, idsOf(rows.filter(losesSessions)));
   await audit(
     call,
     rows.flatMap(({ changes }) => changes),

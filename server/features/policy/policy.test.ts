@@ -13,7 +13,7 @@ test('a new limit binds at once, leaves the others alone and is logged', async (
   await submitClaim(team.staff, { amount: '50.50' });
   await expect(submitClaim(team.staff, { amount: '50.51' })).rejects.toThrow('50.50');
   expect((await admin.call('listAudit')).items).toMatchObject([
-    { actorName: 'Office Admin', subject: 'Most for one claim', was: 'SGD 1,000.00', became: 'SGD 50.50' },
+    { actorName: 'Office Admin', subject: 'Largest claim', was: 'SGD 1,000.00', became: 'SGD 50.50' },
   ]);
 });
 
