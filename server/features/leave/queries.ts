@@ -5,12 +5,15 @@ import { sql, type Expression, type RawBuilder } from 'kysely';
 import type { StaffCall } from '../../platform/call';
 import { one, prepare, type Slots } from '../../platform/database/prepare';
 
-/** A person's balance of each type in a year. A condition on `leave_types` may follow it. */
+/**
+ * A person's balance of each type in a year. A condition on `leave_types` may follow it. `unnest` hides the
+ * year from the planner, which would otherwise plan a prepared query afresh for every call.
+ */
 export function balancesOf(userId: Expression<unknown>, year: Expression<unknown>): RawBuilder<LeaveBalance> {
   return sql`
-    select ${userId}::uuid as user_id, leave_types.id as leave_type_id, name, paid, ${year}::integer as year,
+    select ${userId}::uuid as user_id, leave_types.id as leave_type_id, name, paid, year,
       granted_days, carried_in_days, carried_out_days, entitled_days, used_days, pending_days
-    from leave_types, leave_balance(${userId}, leave_types.id, ${year})`;
+    from unnest(array[${year}::integer]) as year, leave_types, leave_balance(${userId}, leave_types.id, year)`;
 }
 
 interface PersonYear {
@@ -26,7 +29,7 @@ export const selectBalances = prepare(
 const selectLeftOnHome = prepare(
   (_, { userId, year }: Slots<PersonYear>) => sql<{ days: number }>`
     select coalesce(sum(left_days), 0) as days
-    from leave_types, leave_balance(${userId}, leave_types.id, ${year})
+    from unnest(array[${year}::integer]) as year, leave_types, leave_balance(${userId}, leave_types.id, year)
     where shown_on_home`,
 );
 
@@ -48,7 +51,7 @@ export const selectLeaveState = prepare(
   (_, { userId, leaveTypeId, startDate, endDate }: Slots<Span>) => sql<LeaveState>`
     select (
       select coalesce(json_agg(balance order by balance.year), '[]')
-      from generate_series(extract(year from ${startDate}::date)::integer, extract(year from ${endDate}::date)::integer) touched,
+      from (select extract(year from ${startDate}::date) as touched union select extract(year from ${endDate}::date)) years,
         lateral (${balancesOf(userId, sql`touched`)} where leave_types.id = ${leaveTypeId}) balance
     ) as balances, (
       select coalesce(json_agg(holidays), '[]') from holidays where date between ${startDate} and ${endDate}
