@@ -11,6 +11,7 @@ import { claimHandlers } from './claims/routes';
 import { correctionHandlers } from './corrections/routes';
 import { exportHandlers } from './exports/routes';
 import { homeHandlers } from './home/routes';
+import { housekeepingJobs } from './housekeeping/jobs';
 import { importHandlers } from './imports/routes';
 import { leadHandlers } from './leads/routes';
 import { leaveHandlers } from './leave/routes';
@@ -54,4 +55,4 @@ export const handlers: Handlers<Routes> = {
   ...walletHandlers,
 };
 
-export const jobs: Job[] = [...attendanceJobs, ...requestJobs, sendLetter];
+export const jobs: Job[] = [...attendanceJobs, ...housekeepingJobs, ...requestJobs, sendLetter];

@@ -22,6 +22,6 @@ test('the database lets no entry be changed or removed', async ({ company }) => 
     sql`delete from audit_log`,
     sql`truncate audit_log`,
   ]) {
-    await expect(statement.execute(company.db)).rejects.toThrow('append-only');
+    await expect(statement.execute(company.db)).rejects.toThrow('retained for audit');
   }
 });
