@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { ROLES } from '../rules/people';
 import { attendance } from './attendance';
 import { id, instant, money } from './fields';
+import { upcomingMeeting } from './leads';
 import { defineRoutes, STAFF } from './route';
 
 export const user = z.object({
@@ -39,6 +40,10 @@ const home = z.object({
   walletAvailable: money,
   mineWaiting: z.int(),
   toDecide: z.int(),
+  /** Auto-closed and mocked records of my team. */
+  toReview: z.int(),
+  annualLeaveLeft: z.number(),
+  nextMeeting: upcomingMeeting.nullable(),
 });
 export type Home = z.output<typeof home>;
 

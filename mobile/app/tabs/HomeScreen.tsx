@@ -11,12 +11,13 @@ import { Text } from '@/components/common/Text';
 import { Headlines } from '@/components/home/Headlines';
 import { IdentityCard } from '@/components/home/IdentityCard';
 import { TileGrid } from '@/components/home/TileGrid';
+import { NextMeeting } from '@/components/leads/NextMeeting';
 import { useLoadedHome } from '@/hooks/home';
 
 export function HomeScreen(): ReactElement {
   const home = useLoadedHome();
   const screens = useScreens();
-  const { company, user, attendance } = home.data;
+  const { company, user, attendance, nextMeeting } = home.data;
   const isIn = attendance?.status === 'open';
 
   return (
@@ -35,6 +36,7 @@ export function HomeScreen(): ReactElement {
           />
         </IdentityCard>
         <Headlines />
+        {nextMeeting && <NextMeeting meeting={nextMeeting} />}
       </Stack>
       {tilesFor(user).map(({ title, tiles }) => (
         <Section key={title} title={title}>

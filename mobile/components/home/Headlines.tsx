@@ -1,3 +1,4 @@
+import { sayCount } from '@lanyard/core/rules/wording';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useScreens } from '@/app/navigation/screens';
@@ -7,11 +8,12 @@ import { useHome, useSayMoney } from '@/hooks/home';
 import { STACK_GAP } from '@/theme/metrics';
 
 export function Headlines(): ReactElement {
-  const { walletAvailable, mineWaiting } = useHome();
+  const { walletAvailable, annualLeaveLeft, mineWaiting } = useHome();
   const sayMoney = useSayMoney();
   const screens = useScreens();
   const figures = [
     { label: 'Wallet', value: sayMoney(walletAvailable), open: () => screens.navigate('Wallet') },
+    { label: 'Annual leave', value: sayCount(annualLeaveLeft, 'day'), open: () => screens.navigate('Leave') },
     {
       label: 'Pending',
       value: String(mineWaiting),

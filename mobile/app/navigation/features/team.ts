@@ -14,5 +14,13 @@ export const team: Feature = {
     Team: { path: 'team', title: 'My team', roles: MANAGERS, component: TeamScreen },
     TeamMember: { path: 'team/:id', title: 'Attendance', roles: MANAGERS, component: TeamMemberScreen },
   },
-  tiles: [{ section: 'Team', label: 'My team', screen: 'Team', emblem: { icon: 'people', hue: 'blue' } }],
+  tiles: [
+    {
+      section: 'Team',
+      label: 'My team',
+      screen: 'Team',
+      emblem: { icon: 'people', hue: 'blue' },
+      count: ({ toReview }) => toReview,
+    },
+  ],
 };
