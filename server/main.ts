@@ -11,7 +11,7 @@ import { startWorker } from './platform/jobs';
 import { createLog } from './platform/log';
 import { smtpMailer } from './platform/mail/smtp';
 import { mediaFolder } from './platform/media';
-import { readSettings, serverSettings } from './platform/settings';
+import { readSettings, serverSettings, exitWithErrors } from './platform/settings';
 import { smsGateway } from './platform/sms';
 
 const BROWSER_BUILD = fileURLToPath(new URL('../../mobile/dist', import.meta.url));
@@ -47,7 +47,9 @@ const services: Services = {
   media: mediaFolder(settings.MEDIA_DIR),
 };
 
-await migrate(DATABASE_URL);
+await migrate(DATABASE_URL).catch(({ message, code }: NodeJS.ErrnoException) =>
+  exitWithErrors([`DATABASE_URL names a database that cannot be used: ${message || code}`]),
+);
 
 const app = await buildApp(services, {
   trustProxy: settings.TRUST_PROXY,

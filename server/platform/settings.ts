@@ -1,4 +1,4 @@
-import { existsSync } from 'node:fs';
+import { accessSync, constants, existsSync, mkdirSync } from 'node:fs';
 import { isEncryptedOrLocal } from '@lanyard/core/rules/addresses';
 import { z } from 'zod';
 
@@ -36,6 +36,22 @@ function isTimeZone(timeZone: string): boolean {
   }
 }
 
+function isWritableDirectory(path: string): boolean {
+  try {
+    mkdirSync(path, { recursive: true, mode: 0o700 });
+    accessSync(path, constants.W_OK);
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+const proxyAddress = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.literal('loopback')]);
+
+function isProxyList(list: string): boolean {
+  return list.split(',').every((proxy) => proxyAddress.safeParse(proxy.trim()).success);
+}
+
 export const databaseSettings = z.object({ DATABASE_URL: required });
 
 export const serverSettings = databaseSettings
@@ -47,7 +63,9 @@ export const serverSettings = databaseSettings
       .transform((url) => new URL(url).origin),
     TLS_CERT_FILE: required.refine(existsSync, 'names no file').optional(),
     TLS_KEY_FILE: required.refine(existsSync, 'names no file').optional(),
-    TRUST_PROXY: required.optional(),
+    TRUST_PROXY: required
+      .refine(isProxyList, 'must list the proxy’s addresses or ranges, such as 127.0.0.1')
+      .optional(),
     SECRET_KEY: required.min(32, 'must have 32 characters or more'),
     COMPANY_NAME: required,
     COMPANY_TIME_ZONE: required.refine(isTimeZone, 'must be a time zone such as Asia/Singapore'),
@@ -65,7 +83,7 @@ export const serverSettings = databaseSettings
     SMS_AUTHORIZATION: required.optional(),
     SMTP_URL: address(/^smtps?$/, 'smtp://mail.example.com:587'),
     MAIL_FROM: required.includes('@', 'must be an e-mail address'),
-    MEDIA_DIR: required,
+    MEDIA_DIR: required.refine(isWritableDirectory, 'must be a directory that this user can write to'),
   })
   .superRefine(
     ({ PUBLIC_URL, TLS_CERT_FILE, TLS_KEY_FILE, TRUST_PROXY }, context) => {
@@ -90,9 +108,12 @@ export function readSettings<Schema extends z.ZodType>(schema: Schema): z.output
   if (existsSync('.env')) process.loadEnvFile();
   const given = Object.entries(process.env).filter(([, value]) => value?.trim());
   const { data, error } = schema.safeParse(Object.fromEntries(given));
-  if (!error) return data;
+  return error
+    ? exitWithErrors(error.issues.map(({ path, message }) => `${String(path[0])} ${message}`))
+    : data;
+}
 
-  console.error('Lanyard cannot start until these settings are put right:');
-  for (const { path, message } of error.issues) console.error(`  ${String(path[0])} ${message}`);
+export function exitWithErrors(messages: string[]): never {
+  console.error(['Lanyard cannot start because these settings are invalid:', ...messages].join('\n  '));
   process.exit(1);
 }

@@ -1,6 +1,5 @@
 import { CamelCasePlugin, Kysely, PostgresDialect, type PostgresPool, type PostgresPoolClient } from 'kysely';
 import pg from 'pg';
-import Cursor from 'pg-cursor';
 import { statementName } from './prepare';
 import type { DB } from './tables';
 
@@ -37,7 +36,7 @@ export function openDatabase(url: string, timeZone: string): Database {
       client.query(`set time zone ${pg.escapeLiteral(timeZone)}; set datestyle = iso; set jit = off`),
   });
   return new Kysely<DB>({
-    dialect: new PostgresDialect({ pool: namingStatements(pool), cursor: Cursor }),
+    dialect: new PostgresDialect({ pool: namingStatements(pool) }),
     plugins: [new CamelCasePlugin()],
   });
 }
@@ -47,10 +46,8 @@ function namingStatements(pool: pg.Pool): PostgresPool {
     end: () => pool.end(),
     async connect() {
       const client = await pool.connect();
-      const query = (text: string | Cursor, values: unknown[]): unknown =>
-        typeof text === 'string'
-          ? client.query({ name: statementName(text), text, values })
-          : client.query(text);
+      const query = (text: string, values: unknown[]): unknown =>
+        client.query({ name: statementName(text), text, values });
       return { query, release: client.release } as PostgresPoolClient;
     },
   };
