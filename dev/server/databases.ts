@@ -59,7 +59,10 @@ export async function ensureDatabase(
 }
 
 export async function dropDatabase(serverUrl: string, name: string): Promise<void> {
-  await runOn(serverUrl, `drop database if exists ${pg.escapeIdentifier(name)} with (force)`);
+  // Not `with (force)`, which fails on an autovacuum worker unless the role is a superuser.
+  const isOwnConnection = `datname = ${pg.escapeLiteral(name)} and usename = current_user`;
+  await runOn(serverUrl, `select pg_terminate_backend(pid) from pg_stat_activity where ${isOwnConnection}`);
+  await runOn(serverUrl, `drop database if exists ${pg.escapeIdentifier(name)}`);
 }
 
 export interface ScratchDatabase {

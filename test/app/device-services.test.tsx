@@ -1,17 +1,16 @@
 import { screen } from '@testing-library/react-native';
-import { requireNativeModule } from 'expo';
+import * as Location from 'expo-location';
 import { AppState } from 'react-native';
 import { deviceLocation } from '@/services/location';
 import { startCompany } from './company';
 import { openAppAs, sees, tap } from './phone';
 
-/** Has expo-location's native half answer as a phone would. */
-function phoneSays({ isOn = true, permission = {}, position = new Promise(() => undefined) }) {
-  Object.assign(requireNativeModule('ExpoLocation'), {
-    hasServicesEnabledAsync: async () => isOn,
-    getForegroundPermissionsAsync: async () => ({ status: 'granted', ...permission }),
-    getCurrentPositionAsync: async () => position,
-  });
+jest.mock('expo-location');
+
+function mockLocationModule({ isOn = true, permission = {}, position = new Promise(() => undefined) }) {
+  jest.mocked(Location.hasServicesEnabledAsync).mockResolvedValue(isOn);
+  jest.mocked(Location.getForegroundPermissionsAsync).mockResolvedValue({ status: 'granted', ...permission });
+  jest.mocked(Location.getCurrentPositionAsync).mockResolvedValue(position);
 }
 
 test.each([
@@ -23,20 +22,20 @@ test.each([
   const company = await startCompany();
   await company.ask('addSite');
   const location = { ...deviceLocation, openSettings: jest.fn() };
-  phoneSays(state);
+  mockLocationModule(state);
   await openAppAs(company, await company.hire(), 'clock', { location });
   await sees(help);
   await tap('Open settings');
   expect(location.openSettings).toHaveBeenCalled();
 
-  phoneSays({ position: { coords: { latitude: 1.3, longitude: 103.8, accuracy: 9 } } });
+  mockLocationModule({ position: { coords: { latitude: 1.3, longitude: 103.8, accuracy: 9 } } });
   for (const appState of ['background', 'active'])
     AppState.addEventListener.mock.calls.forEach(([, tell]) => tell(appState));
   await sees('In range');
 });
 
 test('the wait for a fix that never comes ends at 20 s', async () => {
-  phoneSays({});
+  mockLocationModule({});
   jest.useFakeTimers();
   const answered = jest.fn();
   void deviceLocation.locate().then(answered);

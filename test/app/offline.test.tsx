@@ -66,7 +66,8 @@ test('after the 30 minutes it shows nothing stored, but takes a draft, which is 
   await type('Code', await company.ask('lastCode', worker));
   await sees('SGD 15.00');
   await doesNotSee('Only on this phone');
-  expect((await worker.call('listClaims')).items).toHaveLength(2);
+  const { call } = await company.login(worker.email);
+  expect((await call('listClaims')).items).toHaveLength(2);
 });
 
 test('29 minutes in the background ask for nothing, and 30 ask for the code over the open form', async () => {

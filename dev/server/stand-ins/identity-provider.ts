@@ -12,6 +12,9 @@ const TENANT_ID = '5f0c1a7e-0000-4000-8000-00000000dec0';
 const CLIENT_ID = 'c11e0a7e-0000-4000-8000-00000000dec0';
 const ISSUER_PATH = `/${TENANT_ID}/v2.0`;
 
+// One key per process: RSA key generation takes longer than most tests that start a provider.
+const { privateKey } = await generateKeyPair('RS256', { extractable: true });
+
 export interface TestLogin {
   email: string;
   displayName: string;
@@ -79,7 +82,6 @@ export async function startIdentityProvider(
 ): Promise<RunningProvider> {
   const server = createServer();
   const authority = `http://${host}:${await listen(server, host)}`;
-  const { privateKey } = await generateKeyPair('RS256', { extractable: true });
   const kid = crypto.randomUUID();
   const signingKey = { ...(await exportJWK(privateKey)), kid };
   const issuer = authority + ISSUER_PATH;

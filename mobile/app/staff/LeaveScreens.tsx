@@ -1,3 +1,4 @@
+import { sayDay } from '@lanyard/core/rules/wording';
 import { useState, type ReactElement } from 'react';
 import { useScreens } from '@/app/navigation/screens';
 import { Stack } from '@/components/common/Layout';
@@ -13,7 +14,6 @@ import { YearSwitcher } from '@/components/leave/YearSwitcher';
 import { MyRequestList } from '@/components/requests/MyRequestList';
 import { useToday } from '@/hooks/home';
 import { useHolidays, useLeaveBalances, useThisYear } from '@/hooks/leave';
-import { sayDay } from '@lanyard/core/rules/wording';
 
 export const HOLIDAY_EMBLEM: Emblem = { icon: 'sunny', hue: 'amber' };
 

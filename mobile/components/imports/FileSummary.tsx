@@ -43,7 +43,13 @@ export function FileSummary({
             Columns not used: {report.unusedColumns.join(', ')}
           </Text>
         )}
-        <TaskButton label="Choose another file" icon="folder-open-outline" look="plain" task={choosing} whenOffline="" />
+        <TaskButton
+          label="Choose another file"
+          icon="folder-open-outline"
+          look="plain"
+          task={choosing}
+          whenOffline=""
+        />
       </Card>
       {report.warnings.map((warning) => (
         <Notice key={warning} tone="pending" message={warning} />

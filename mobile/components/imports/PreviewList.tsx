@@ -39,5 +39,11 @@ export function PreviewList<Item>({ header, groups, row, footer }: Props<Item>):
 const styles = StyleSheet.create({
   rows: { paddingVertical: GUTTER },
   row: { paddingBottom: STACK_GAP },
-  heading: { justifyContent: 'space-between', alignContent: 'center', rowGap: 0, minHeight: TOUCH, marginTop: 8 },
+  heading: {
+    justifyContent: 'space-between',
+    alignContent: 'center',
+    rowGap: 0,
+    minHeight: TOUCH,
+    marginTop: 8,
+  },
 });

@@ -1,5 +1,6 @@
 import type { SiteWithPeople } from '@lanyard/core/api/sites';
 import { useState, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useGoBack } from '@/app/navigation/screens';
 import { FormPage } from '@/components/form/FormPage';
 import { FormSection } from '@/components/form/FormSection';
@@ -8,7 +9,6 @@ import { TextField } from '@/components/form/TextField';
 import { PeopleField } from '@/components/people/PersonField';
 import { useCheckedForm, useSubmit } from '@/hooks/form';
 import { useWrite } from '@/hooks/server';
-import { useWatch } from 'react-hook-form';
 import { showToast } from '@/stores/toast';
 import { editsTo } from '@/utils/edits';
 import { GeofenceFields } from './GeofenceFields';

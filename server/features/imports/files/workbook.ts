@@ -1,6 +1,6 @@
+import { Refused } from '@lanyard/core/rules/refusal';
 import { strFromU8, unzipSync } from 'fflate';
 import readSheets from 'read-excel-file/universal';
-import { Refused } from '@lanyard/core/rules/refusal';
 import { checkRowCount, isFilled, tooLarge, unreadable, type Sheet } from './grid';
 
 const MOST_UNPACKED_MB = 64;

@@ -12,7 +12,7 @@ import {
   type EntitlementWanted,
 } from '../../leave-admin/entitlements';
 import { listLeaveTypes } from '../../leave-admin/types';
-import { decimal, whole } from '../cells';
+import { decimal, keyOf, whole } from '../cells';
 import {
   outcomeOf,
   paired,

@@ -4,7 +4,6 @@ import { shiftDay, type Day } from '@lanyard/core/rules/calendar';
 import { IMPORT_COLUMNS, IMPORT_MAX_HOLIDAYS } from '@lanyard/core/rules/imports';
 import { refuse, type Refusal } from '@lanyard/core/rules/refusal';
 import { sayDay } from '@lanyard/core/rules/wording';
-import { z } from 'zod';
 import { holidayNames, saveHolidays } from '../../leave-admin/holidays';
 import { datesLike } from '../dates';
 import { tooManyHolidays } from '../files/grid';
