@@ -8,14 +8,13 @@ const required = z.string(REQUIRED).trim();
 function address(protocol: RegExp, example: string): z.ZodURL {
   return z.url({
     protocol,
-    abort: true,
     error: ({ input }) => (input ? `must be an address such as ${example}` : REQUIRED),
   });
 }
 
-const webAddress = address(/^https?$/, 'https://example.com').refine(
-  isEncryptedOrLocal,
-  'must use https unless it is loopback',
+// `pipe` skips the refinements for an unparsable URL. `abort: true` would also skip the cross-field checks.
+const webAddress = address(/^https?$/, 'https://example.com').pipe(
+  z.string().refine(isEncryptedOrLocal, 'must use https unless it is loopback'),
 );
 
 const json = required.transform((text, context): unknown => {
