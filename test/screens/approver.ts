@@ -1,0 +1,126 @@
+import type { ScreenEntry } from './types';
+
+export const APPROVER_SCREENS: ScreenEntry[] = [
+  { screen: 'Home', variant: 'manager', user: 'manager', getPath: () => '/', readyText: 'My team' },
+  {
+    screen: 'Approvals',
+    user: 'manager',
+    getPath: () => '/approvals',
+    readyText: 'Approve several',
+    tabs: [{ name: 'Decided', readyText: 'Approved' }],
+  },
+  {
+    screen: 'Request',
+    variant: 'claim to decide',
+    user: 'manager',
+    getPath: ({ inboxClaimId }) => `/requests/claim/${inboxClaimId}`,
+    readyText: 'Fuses',
+  },
+  {
+    screen: 'Request',
+    variant: 'leave to decide',
+    user: 'manager',
+    getPath: ({ inboxLeaveId }) => `/requests/leave/${inboxLeaveId}`,
+    readyText: 'Graduation',
+  },
+  {
+    screen: 'Request',
+    variant: 'overtime to decide',
+    user: 'manager',
+    getPath: ({ inboxOvertimeId }) => `/requests/overtime/${inboxOvertimeId}`,
+    readyText: 'Setting out pier 3',
+  },
+  {
+    screen: 'Request',
+    variant: 'medical to decide',
+    user: 'manager',
+    getPath: ({ inboxMedicalId }) => `/requests/medical/${inboxMedicalId}`,
+    readyText: 'Emergency dental treatment',
+  },
+  {
+    screen: 'Request',
+    variant: 'correction to decide',
+    user: 'manager',
+    getPath: ({ inboxCorrectionId }) => `/requests/correction/${inboxCorrectionId}`,
+    readyText: 'My battery ran out',
+  },
+  {
+    screen: 'Team',
+    user: 'manager',
+    getPath: () => '/team',
+    readyText: 'Demo Welder',
+    tabs: [
+      { name: 'Calendar', readyText: '1 – 3 Feb' },
+      { name: 'To review', readyText: 'Payroll sees these hours' },
+    ],
+  },
+  {
+    screen: 'TeamMember',
+    user: 'manager',
+    getPath: ({ staffId }) => `/team/${staffId}`,
+    readyText: 'Last 30 days',
+  },
+  {
+    screen: 'AttendanceRecord',
+    variant: 'to review',
+    user: 'manager',
+    getPath: ({ mockedRecordId }) => `/attendance/${mockedRecordId}`,
+    readyText: 'Clocked in from',
+  },
+  {
+    screen: 'Payouts',
+    user: 'finance',
+    getPath: () => '/payouts',
+    readyText: 'payouts ready',
+    tabs: [{ name: 'Payment runs', readyText: 'GIRO 20388' }],
+  },
+  {
+    screen: 'Payouts',
+    variant: 'leavers',
+    user: 'finance',
+    getPath: () => '/payouts?tab=leavers',
+    readyText: 'Demo Former Driver',
+    dialogs: [
+      {
+        openButton: /Demo Former Driver/,
+        readyText: 'all that is left in their wallet',
+        closeButton: 'Cancel',
+      },
+    ],
+  },
+  {
+    screen: 'Request',
+    variant: 'withdrawal to pay',
+    user: 'finance',
+    getPath: ({ withdrawalId }) => `/requests/withdrawal/${withdrawalId}`,
+    readyText: 'From Demo Surveyor',
+    dialogs: [
+      { openButton: 'Mark SGD 145.00 paid', readyText: 'once the bank has sent', closeButton: 'Cancel' },
+    ],
+  },
+  {
+    screen: 'PaymentRun',
+    variant: 'open',
+    user: 'finance',
+    getPath: ({ openRunId }) => `/payouts/runs/${openRunId}`,
+    readyText: 'Cancel run',
+    dialogs: [
+      { openButton: 'Export again', readyText: 'Export this run again?', closeButton: 'Cancel' },
+      { openButton: 'Mark paid', readyText: 'once the bank has sent', closeButton: 'Cancel' },
+      { openButton: 'Cancel run', readyText: 'Cancel this run of', closeButton: 'Keep' },
+      {
+        openButton: 'Take out SGD 60.00 for Demo Surveyor',
+        readyText: 'It goes back to',
+        closeButton: 'Keep',
+      },
+    ],
+  },
+  {
+    screen: 'PaymentRun',
+    variant: 'paid',
+    user: 'finance',
+    getPath: ({ paidRunId }) => `/payouts/runs/${paidRunId}`,
+    readyText: 'GIRO 20388',
+  },
+  { screen: 'Exports', user: 'finance', getPath: () => '/exports', readyText: 'Files for Excel' },
+];
