@@ -35,7 +35,7 @@ function newToken(): { token: string; tokenHash: Buffer } {
   return { token, tokenHash: hashOf(token) };
 }
 
-export async function openSession({ db, now }: Call, userId: string): Promise<string> {
+export async function openSession({ db, now }: Pick<Call, 'db' | 'now'>, userId: string): Promise<string> {
   const { token, tokenHash } = newToken();
   await db.insertInto('sessions').values({ userId, tokenHash, createdAt: now, lastUsedAt: now }).execute();
   return token;
