@@ -30,15 +30,18 @@ export function useCheckedForm<Typed extends FieldValues, Parsed>(
   return useForm({ resolver: zodResolver(ruled), defaultValues, mode: 'onTouched' });
 }
 
-/** Checks the form, and then does `work` with its parsed values. */
+/** Validates `form` and calls `onValid` with the parsed values. An invalid form fails the task with `FIELDS_WRONG`. */
 export function useSubmit<Typed extends FieldValues, Parsed>(
   form: Form<Typed, Parsed>,
-  work: (values: Parsed) => unknown,
+  onValid: (values: Parsed) => unknown,
 ): Task {
-  return useTask(() =>
-    form.handleSubmit(
-      (values) => work(values),
-      () => Promise.reject(new Refused(FIELDS_WRONG)),
-    )(),
-  );
+  return useTask(async () => {
+    // `handleSubmit` publishes the field errors only after its `onInvalid` callback returns, so that must not throw.
+    let isValid = false;
+    await form.handleSubmit((values) => {
+      isValid = true;
+      return onValid(values);
+    })();
+    if (!isValid) throw new Refused(FIELDS_WRONG);
+  });
 }
