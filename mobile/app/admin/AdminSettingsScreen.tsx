@@ -1,3 +1,4 @@
+import { CommonActions } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { SETTINGS_ROWS } from '@/app/navigation/features';
 import { SETTINGS_GROUPS, useScreens } from '@/app/navigation/screens';
@@ -18,7 +19,7 @@ export function AdminSettingsScreen(): ReactElement {
               leading={<Well {...emblem} size={40} />}
               title={label}
               lines={[hint]}
-              onPress={() => screens.navigate(screen)}
+              onPress={() => screens.dispatch(CommonActions.navigate(screen))}
             />
           ))}
         </Section>

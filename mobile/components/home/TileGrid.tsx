@@ -1,3 +1,4 @@
+import { CommonActions } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { Badge } from 'react-native-paper';
@@ -26,7 +27,7 @@ export function TileGrid({ tiles }: { tiles: Tile[] }): ReactElement {
           <View key={screen} style={[styles.cell, { width }]}>
             <Card
               aria-label={waiting ? `${label}, ${waiting} waiting` : label}
-              onPress={() => screens.navigate(screen)}
+              onPress={() => screens.dispatch(CommonActions.navigate(screen))}
               style={styles.tile}
             >
               <Well {...emblem} size={52} />
