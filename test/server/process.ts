@@ -1,8 +1,9 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
+import type { RunningProvider } from '@lanyard/dev/server/stand-ins/identity-provider';
+import type { Inbox } from '@lanyard/dev/server/stand-ins/inbox';
 import { freePort, LOOPBACK } from '@lanyard/dev/server/stand-ins/listen';
-import type { TestCompany } from './company';
 
 const BUILD_DIRECTORY = fileURLToPath(new URL('../../server/dist', import.meta.url));
 
@@ -10,7 +11,12 @@ const BUILD_DIRECTORY = fileURLToPath(new URL('../../server/dist', import.meta.u
 export type ServerSettings = Record<string, string>;
 
 /** A `TestCompany` fits, and so does any database URL and media directory with the result of `startStandIns`. */
-type ServerDependencies = Pick<TestCompany, 'databaseUrl' | 'mediaDir' | 'inbox' | 'provider'>;
+interface ServerDependencies {
+  databaseUrl: string;
+  mediaDir: string;
+  inbox: Inbox;
+  provider: RunningProvider;
+}
 
 export function buildSettings({
   databaseUrl,
