@@ -1,6 +1,14 @@
+import { refuse } from './refusal';
+
 export const MOST_PHOTOS = 5;
 export const PHOTO_MAX_BYTES = 10 * 1024 * 1024;
 export const PHOTO_MAX_PIXELS = 50_000_000;
+
+export const PHOTO_MISSING = refuse(
+  'photo_missing',
+  'A photo is no longer on the server. Add it again',
+  'photoIds',
+);
 
 /**
  * The size at which an image has at most `pixels`. Bounding the area rather than the long side keeps

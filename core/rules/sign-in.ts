@@ -40,6 +40,12 @@ function lockedOut(forMs: number): Refusal {
   );
 }
 
+/** Refuses a code that is `CODE_LIFE_MS` old or older. `sentAt` and `now` are epoch milliseconds. */
+export function checkCodeExpiry(sentAt: number, now: number): Refusal | null {
+  if (now - sentAt < CODE_LIFE_MS) return null;
+  return refuse('code_expired', 'That code has expired. Ask for a new one', 'code');
+}
+
 export function wrongCode(wrongSoFar: number): Refusal {
   const left = CODE_TRIES - wrongSoFar;
   if (left <= 0) return lockedOut(LOCKOUT_MS);

@@ -1,12 +1,10 @@
 import { timingSafeEqual } from 'node:crypto';
 import type { User } from '@lanyard/core/api/home';
-import { refuse, Refused, type Refusal } from '@lanyard/core/rules/refusal';
-import { CODE_LIFE_MS, CODE_TRIES, LOCKOUT_MS, wrongCode } from '@lanyard/core/rules/sign-in';
+import { Refused, type Refusal } from '@lanyard/core/rules/refusal';
+import { checkCodeExpiry, CODE_TRIES, LOCKOUT_MS, wrongCode } from '@lanyard/core/rules/sign-in';
 import { instantAt, inTransaction, type Call } from '../../platform/call';
 import { openSession, renewSession, USER_COLUMNS } from '../../platform/sessions';
 import { CHALLENGE_ENDED, hashCode, loadChallenge, lockForCode, type StoredChallenge } from './challenges';
-
-const CODE_EXPIRED = refuse('code_expired', 'That code has expired. Ask for a new one', 'code');
 
 interface Admission {
   token: string;
@@ -29,7 +27,8 @@ async function tryCode(call: Call, challengeId: string, code: string): Promise<A
     !!user.authSubject && !!challenge.authSubject && user.authSubject !== challenge.authSubject;
   if (isOtherAccount || user.phone !== challenge.phone || user.email !== challenge.email)
     return CHALLENGE_ENDED;
-  if (Date.parse(call.now) - Date.parse(challenge.sentAt) >= CODE_LIFE_MS) return CODE_EXPIRED;
+  const expiryRefusal = checkCodeExpiry(Date.parse(challenge.sentAt), Date.parse(call.now));
+  if (expiryRefusal) return expiryRefusal;
 
   const isRight = timingSafeEqual(challenge.codeHash, hashCode(call, challengeId, code));
   return isRight ? admit(call, challenge) : countWrongCode(call, user.id, user.wrongCodes + 1);

@@ -1,5 +1,6 @@
 import type { RequestBase } from '@lanyard/core/api/request-base';
-import { refuse, Refused } from '@lanyard/core/rules/refusal';
+import { PHOTO_MISSING } from '@lanyard/core/rules/photos';
+import { Refused } from '@lanyard/core/rules/refusal';
 import { sql } from 'kysely';
 import type { StaffCall } from '../../platform/call';
 import type { Database } from '../../platform/database/connection';
@@ -18,11 +19,7 @@ const markAttached = prepare((db, { ownerId, ids }: Slots<{ ownerId: string; ids
 export async function attachPhotos({ db, user }: StaffCall, ids: string[]): Promise<void> {
   if (ids.length === 0) return;
   const attached = await markAttached(db, { ownerId: user.id, ids });
-  if (attached.length < ids.length) {
-    throw new Refused(
-      refuse('photo_missing', 'A photo is no longer on the server. Add it again', 'photoIds'),
-    );
-  }
+  if (attached.length < ids.length) throw new Refused(PHOTO_MISSING);
 }
 
 const insertSubmitted = prepare(
