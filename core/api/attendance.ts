@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { fix, id, instant, optionalFix } from './fields';
-import { page, pageQuery } from './paging';
+import { page, pageQuery, shortListQuery } from './paging';
 import { defineRoutes, STAFF } from './route';
 
 export const site = z.object({
@@ -46,8 +46,9 @@ export const attendanceRoutes = defineRoutes({
   listMySites: {
     method: 'GET',
     path: '/sites',
-    summary: 'Every active site that I am assigned to',
+    summary: 'The active sites that I am assigned to, by name',
     access: STAFF,
+    query: shortListQuery,
     answer: page(site),
   },
   listAttendance: {

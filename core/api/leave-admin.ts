@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { byId, day, flag, id, line, nothing, text, year, YEARS } from './fields';
 import { holiday, leaveBalance, yearInQuery } from './leave';
-import { page, pageQuery } from './paging';
+import { page, pageQuery, shortListQuery } from './paging';
 import { ADMIN, defineRoutes } from './route';
 
 const MOST_DAYS = 366;
@@ -65,6 +65,7 @@ export const leaveAdminRoutes = defineRoutes({
     path: '/admin/leave-types',
     summary: 'Every leave type',
     access: ADMIN,
+    query: shortListQuery,
     answer: page(leaveType),
   },
   addLeaveType: {

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { STATUSES } from '../rules/statuses';
 import { byId, day, flag, id, text, year } from './fields';
-import { page, pageQuery } from './paging';
+import { page, pageQuery, shortListQuery } from './paging';
 import { requestBase } from './request-base';
 import { defineRoutes, STAFF } from './route';
 
@@ -54,7 +54,7 @@ export const leaveRoutes = defineRoutes({
     path: '/leave/balances',
     summary: 'My balance of each leave type, this year unless another is named',
     access: STAFF,
-    query: z.object({ year: yearInQuery.optional() }),
+    query: shortListQuery.extend({ year: yearInQuery.optional() }),
     answer: page(leaveBalance),
   },
   listLeaveRequests: {

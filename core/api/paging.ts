@@ -16,6 +16,12 @@ export const pageQuery = z.object({
 });
 export type PageQuery = z.output<typeof pageQuery>;
 
+/** For a short list that the app needs whole: `all=true` returns every item and ignores `cursor` and `limit`. */
+export const shortListQuery = pageQuery.extend({
+  all: z.enum(['true', 'false'], 'All is true or false').default('false'),
+});
+export type ShortListQuery = z.output<typeof shortListQuery>;
+
 export interface Page<Item> {
   items: Item[];
   nextCursor: string | null;

@@ -16,7 +16,7 @@ import { useTask, type Task } from './task';
 const LOCATION_NEEDED = refuse('location_needed', 'Location needed to clock in');
 
 export function useMySites(): Loadable<Page<Site>> {
-  return useAnswer('listMySites', {});
+  return useAnswer('listMySites', { query: { all: 'true' } });
 }
 
 export function useAttendanceHistory(): Paged<Attendance> {

@@ -12,7 +12,7 @@ export function useThisYear(): number {
 }
 
 export function useLeaveBalances(year: number): Paged<LeaveBalance> {
-  return usePages('listLeaveBalances', { query: { year } });
+  return usePages('listLeaveBalances', { query: { year, all: 'true' } });
 }
 
 export function useHolidays(year: number): Paged<Holiday> {
@@ -39,6 +39,6 @@ export function useLeaveYears({ startDate, endDate }: LeaveDates): Omit<LeaveSta
 }
 
 export function useLeaveTypes(): Paged<LeaveType> & { options: Option<string>[] } {
-  const types = usePages('listLeaveTypes', {});
+  const types = usePages('listLeaveTypes', { query: { all: 'true' } });
   return { ...types, options: types.items.map(({ id, name }) => ({ value: id, label: name })) };
 }

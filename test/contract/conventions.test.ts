@@ -30,6 +30,18 @@ testContract('nextCursor leads to the next page', async ({ staff, wait }) => {
   expect(lastPage).toMatchObject({ items: [{ company: 'Older' }], nextCursor: null });
 });
 
+testContract('a short list takes limit and cursor too', async ({ staff }) => {
+  const { items, nextCursor } = await staff.call('listLeaveBalances', { query: { limit: 2 } });
+  expect(items).toMatchObject([{ name: 'Annual' }, { name: 'Sick' }]);
+  const lastPage = await staff.call('listLeaveBalances', { query: { cursor: nextCursor } });
+  expect(lastPage).toMatchObject({ items: [{ name: 'Unpaid' }], nextCursor: null });
+});
+
+testContract('all=true returns a short list whole', async ({ staff }) => {
+  expect((await staff.call('listMySites', { query: { limit: 1 } })).items).toHaveLength(1);
+  expect((await staff.call('listMySites', { query: { limit: 1, all: 'true' } })).items).toHaveLength(2);
+});
+
 testContract('a repeated Idempotency-Key returns the first response and has no effect', async ({ staff }) => {
   const input = { body: { company: 'Harbour Cranes', contactName: 'Buyer' }, headers: { 'idempotency-key': 'key' } };
   const lead = await staff.call('createLead', input);

@@ -1,5 +1,6 @@
 import type { leaveAdminRoutes } from '@lanyard/core/api/leave-admin';
 import { onePage } from '@lanyard/core/api/paging';
+import { sliceToPage } from '../../platform/database/paging';
 import type { Handlers } from '../../platform/http/handlers';
 import { setEntitlements } from './entitlements';
 import { addHoliday, listAllHolidays, removeHoliday } from './holidays';
@@ -8,7 +9,7 @@ import { addLeaveType, editLeaveType, listLeaveTypes } from './types';
 import { carryOver, copyEntitlements, previewCarryOver, previewCopy } from './year-end';
 
 export const leaveAdminHandlers: Handlers<typeof leaveAdminRoutes> = {
-  listLeaveTypes: ({ db }) => listLeaveTypes(db).then(onePage),
+  listLeaveTypes: async ({ db }, { query }) => sliceToPage(await listLeaveTypes(db), query),
   addLeaveType: (call, { body }) => addLeaveType(call, body),
   editLeaveType: (call, { params, body }) => editLeaveType(call, params.id, body),
 

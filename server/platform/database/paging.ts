@@ -1,5 +1,5 @@
 import { id, instant } from '@lanyard/core/api/fields';
-import { BAD_CURSOR, type Page, type PageQuery } from '@lanyard/core/api/paging';
+import { BAD_CURSOR, onePage, type Page, type PageQuery, type ShortListQuery } from '@lanyard/core/api/paging';
 import { refuse, Refused } from '@lanyard/core/rules/refusal';
 import { MAX as LAST_ID } from 'uuid';
 import { z } from 'zod';
@@ -20,6 +20,13 @@ export function toPage<Row>(rows: Row[], { limit }: PageQuery, keyOf: (row: Row)
     items: rows.slice(0, limit),
     nextCursor: last ? Buffer.from(JSON.stringify(keyOf(last))).toString('base64url') : null,
   };
+}
+
+/** Pages a short list that is loaded whole. The cursor is the index of the page's first row. */
+export function sliceToPage<Row>(rows: Row[], { all, cursor, limit }: ShortListQuery): Page<Row> {
+  if (all === 'true') return onePage(rows);
+  const startIndex = cursor ? readCursor(cursor, z.int().min(0)) : 0;
+  return toPage(rows.slice(startIndex), { limit }, () => startIndex + limit);
 }
 
 export interface NewestFirst {

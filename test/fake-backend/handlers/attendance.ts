@@ -1,6 +1,5 @@
 import type { Routes } from '@lanyard/core/api';
 import type { Attendance, attendanceRoutes, Site } from '@lanyard/core/api/attendance';
-import { onePage } from '@lanyard/core/api/paging';
 import {
   ALREADY_CLOCKED_IN,
   HISTORY_DAYS,
@@ -13,6 +12,7 @@ import { dayOf, shiftDay } from '@lanyard/core/rules/calendar';
 import { checkGeofence, measure, metresBetween } from '@lanyard/core/rules/geofence';
 import { enforce, found, Refused } from '@lanyard/core/rules/refusal';
 import { instantAt } from '@lanyard/server/platform/call';
+import { sliceToPage } from '@lanyard/server/platform/database/paging';
 import { v7 as createId } from 'uuid';
 import type { FakeHandlers, UserContext } from '../context';
 import { getPage, toSortKey } from '../paging';
@@ -48,7 +48,7 @@ function loadSite({ store }: UserContext, siteId: string): Site {
 }
 
 export const attendanceHandlers: FakeHandlers<typeof attendanceRoutes & Pick<Routes, 'getAttendance'>> = {
-  listMySites: ({ store }) => onePage(store.sites),
+  listMySites: ({ store }, { query }) => sliceToPage(store.sites, query),
 
   listAttendance(context, { query }) {
     const firstDay = shiftDay(context.today, -HISTORY_DAYS);

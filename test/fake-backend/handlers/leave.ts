@@ -4,6 +4,7 @@ import { yearOf } from '@lanyard/core/rules/calendar';
 import { checkLeave, countDays, leaveDaysOf } from '@lanyard/core/rules/leave';
 import { enforce, found } from '@lanyard/core/rules/refusal';
 import type { Status } from '@lanyard/core/rules/statuses';
+import { sliceToPage } from '@lanyard/server/platform/database/paging';
 import type { FakeHandlers, UserContext } from '../context';
 import {
   COUNTED_STATUSES,
@@ -39,7 +40,7 @@ export function listOwnBalances(context: UserContext, year = yearOf(context.toda
 }
 
 export const leaveHandlers: FakeHandlers<typeof leaveRoutes> = {
-  listLeaveBalances: (context, { query }) => onePage(listOwnBalances(context, query.year)),
+  listLeaveBalances: (context, { query }) => sliceToPage(listOwnBalances(context, query.year), query),
   listLeaveRequests: (context, { query }) => getOwnRequestPage(context, 'leave', query),
   listHolidays: () => onePage([]),
   callOffLeave: (context, { params }) => withdrawRequest(context, loadRequest(context, 'leave', params.id)),
