@@ -58,6 +58,7 @@ export const walletRoutes = defineRoutes({
     summary: 'Ask finance to pay out from my wallet',
     access: STAFF,
     body: withdrawalForm,
-    answer: withdrawal,
+    // `type` makes the response readable as a wallet entry too.
+    answer: withdrawal.extend({ type: z.literal('withdrawal') }),
   },
 });

@@ -10,5 +10,5 @@ export const walletHandlers: Handlers<typeof walletRoutes> = {
     const entries = await selectEntries(db, { userId: user.id, ...newestFirst(query) });
     return toPage(entries, query, ({ createdAt, id }) => [createdAt, id]);
   },
-  requestWithdrawal: (call, { body }) => requestWithdrawal(call, body.amount),
+  requestWithdrawal: async (call, { body }) => ({ ...(await requestWithdrawal(call, body.amount)), type: 'withdrawal' }),
 };

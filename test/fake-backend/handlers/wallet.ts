@@ -58,11 +58,12 @@ export const walletHandlers: FakeHandlers<typeof walletRoutes> = {
 
   requestWithdrawal(context, { body: { amount } }) {
     enforce(checkWithdrawal(amount, getWallet(context)));
-    return submitRequest<Withdrawal>(context, {
+    const withdrawal = submitRequest<Withdrawal>(context, {
       ...createRequestBase(context),
       targetType: 'withdrawal',
       amount,
       bankLast4: found(context.user.bankLast4),
     });
+    return { ...withdrawal, type: 'withdrawal' };
   },
 };
