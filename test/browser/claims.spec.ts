@@ -135,3 +135,21 @@ test('a rejected claim is copied to a new draft and submitted again', async ({ t
     'rejected',
   ]);
 });
+
+test('when no fix arrives in 20 s, the form gives advice and the draft still saves', async ({ team, phoneOf }) => {
+  const phone = await phoneOf(team.staff, '/claims');
+  await phone.page.clock.install();
+  await phone.page.evaluate(() => {
+    navigator.geolocation.getCurrentPosition = () => {
+      window.isFixRequested = true;
+    };
+  });
+  await phone.tap('New claim');
+  await phone.page.waitForFunction(() => window.isFixRequested);
+  await phone.page.clock.fastForward(20_000);
+  await phone.sees('Move outdoors or near a window');
+
+  await phone.type('Amount', '40');
+  await phone.tap('Save draft');
+  await expect.poll(() => team.staff.call('listClaims')).toMatchObject({ items: [{ status: 'draft', amount: '40.00' }] });
+});

@@ -39,3 +39,19 @@ test('a link leads through sign-in to its screen, and a reload costs no SMS', as
     cookie.value,
   );
 });
+
+test('Resend counts down to a deadline, also while the app is suspended', async ({ company, team, phoneOf }) => {
+  const phone = await phoneOf(null);
+  const sentAtMs = Date.now();
+  await phone.page.clock.setFixedTime(sentAtMs);
+  await phone.passWorkAccount(team.staff);
+  await expect(phone.control('Resend in 60 s')).toBeDisabled();
+
+  await phone.page.clock.setFixedTime(sentAtMs + 45_000);
+  await expect(phone.control('Resend in 15 s')).toBeDisabled();
+
+  await phone.page.clock.setFixedTime(sentAtMs + 60_000);
+  company.wait(60_000);
+  await phone.tap('Resend');
+  await expect.poll(() => company.inbox.messages).toHaveLength(2);
+});
