@@ -53,3 +53,6 @@ export type Routes = typeof routes;
 export type RouteName = keyof Routes;
 
 export const API_PREFIX = '/api';
+
+/** `true` on a response that repeats the first response to its Idempotency-Key. */
+export const REPLAYED_HEADER = 'idempotent-replayed';

@@ -2,7 +2,7 @@ import type { Attendance, Site } from '@lanyard/core/api/attendance';
 import type { AttendanceDetail } from '@lanyard/core/api/corrections';
 import type { Home } from '@lanyard/core/api/home';
 import type { Page } from '@lanyard/core/api/paging';
-import { timeOf } from '@lanyard/core/rules/calendar';
+import { dayOf, timeOf } from '@lanyard/core/rules/calendar';
 import { checkGeofence, likeliestSite } from '@lanyard/core/rules/geofence';
 import { enforce, found, refuse, Refused } from '@lanyard/core/rules/refusal';
 import { sayDuration } from '@lanyard/core/rules/wording';
@@ -32,18 +32,20 @@ export function useClock(whereabouts: Whereabouts, sites: Site[], chosen?: Site)
   const { data: home, loadedAt } = useLoadedHome();
   const writeIn = useWrite('clockIn');
   const writeOut = useWrite('clockOut');
+  // The fix differs between retries, so the state that a tap starts from identifies the operation.
+  const operationId = `${dayOf(home.now)} ${home.attendance?.id} ${home.attendance?.status}`;
 
   async function clockIn(): Promise<Attendance> {
     const { fix } = await whereabouts.locate();
     if (!fix) throw new Refused(LOCATION_NEEDED);
     const site = chosen ?? found(likeliestSite(sites, fix));
     enforce(checkGeofence(fix, site));
-    return writeIn({ body: { ...fix, siteId: site.id } });
+    return writeIn({ body: { ...fix, siteId: site.id } }, operationId);
   }
 
   return useTask(async () => {
     const attendance = await (home.attendance?.status === 'open'
-      ? writeOut({ body: whereabouts.recentFix() })
+      ? writeOut({ body: whereabouts.recentFix() }, operationId)
       : clockIn());
     // The button turns at once, and does not wait for Home to load again on a weak signal.
     queryClient.setQueryData<Home>(['getHome', {}], { ...home, attendance }, { updatedAt: loadedAt });

@@ -2,10 +2,9 @@ import type { RouteName } from '@lanyard/core/api';
 import type { Page } from '@lanyard/core/api/paging';
 import { FORBIDDEN, NOT_FOUND, type Refusal } from '@lanyard/core/rules/refusal';
 import { keepPreviousData, useInfiniteQuery, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { randomUUID } from 'expo-crypto';
-import { useRef } from 'react';
+import { useState } from 'react';
 import { api, type Answer, type Input } from '@/services/api';
-import { refreshEverything } from '@/services/cache';
+import { createWrite, type Write } from '@/services/write';
 import { useSession } from '@/stores/session';
 import { refusalOf } from '@/utils/refusals';
 
@@ -93,20 +92,8 @@ export function usePages<Name extends PagedRoute>(
   };
 }
 
-export type Write<Name extends RouteName> = (input: Input<Name>) => Promise<Answer<Name>>;
-
-/**
- * A call that changes something. It keeps its idempotency key until it has succeeded, so a retry after
- * a timeout never files twice. Afterwards every screen reads its data again.
- */
+/** Returns a `createWrite` function that lasts as long as the component. */
 export function useWrite<Name extends RouteName>(name: Name): Write<Name> {
-  const key = useRef<string>(undefined);
-  return async (input) => {
-    key.current = key.current ?? randomUUID();
-    const answer = await api(name, input, { idempotencyKey: key.current }).finally(
-      () => void refreshEverything(),
-    );
-    key.current = undefined;
-    return answer;
-  };
+  const [write] = useState(() => createWrite(name));
+  return write;
 }

@@ -1,4 +1,4 @@
-import { API_PREFIX, routes, type RouteName, type Routes } from '@lanyard/core/api';
+import { API_PREFIX, REPLAYED_HEADER, routes, type RouteName, type Routes } from '@lanyard/core/api';
 import { pathTo, type Answered, type Route, type Sent } from '@lanyard/core/api/route';
 import { refuse, Refused, type Refusal } from '@lanyard/core/rules/refusal';
 import { CODE_REQUIRED, NO_SESSION } from '@lanyard/core/rules/sign-in';
@@ -15,6 +15,8 @@ export type Answer<Name extends RouteName> = Answered<Routes[Name], never>;
 export interface CallOptions {
   idempotencyKey?: string;
   onProgress?: (fraction: number) => void;
+  /** Called when the response is the stored one of an earlier request with the same `idempotencyKey`. */
+  onReplay?: () => void;
 }
 
 interface Parts {
@@ -30,6 +32,11 @@ const TIMED_OUT = refuse(
   `No answer came in ${TIMEOUT_MS / 1000} seconds. It is safe to try again`,
 );
 const SERVER_FAULT = refuse('server_error', 'Something went wrong on our side. Try again shortly');
+
+/** Whether a write that failed with `refusal` may have been applied on the server. */
+export function isOutcomeUnknown({ code }: Refusal): boolean {
+  return [OFFLINE.code, TIMED_OUT.code, SERVER_FAULT.code].includes(code);
+}
 
 /** Where a route is and how to be let in, also for what fetches by itself: an image, a download. */
 export function addressOf<Name extends RouteName>(
@@ -49,14 +56,14 @@ export function addressOf<Name extends RouteName>(
 export async function api<Name extends RouteName>(
   name: Name,
   input: Input<Name>,
-  { idempotencyKey, onProgress }: CallOptions = {},
+  { idempotencyKey, onProgress, onReplay }: CallOptions = {},
 ): Promise<Answer<Name>> {
   const route: Route = routes[name];
   const { body = {}, file } = input as Parts;
   const { uri, headers } = addressOf(name, input);
   const { epoch } = useSession.getState();
   try {
-    const { data } = await axios.request({
+    const { data, headers: responseHeaders } = await axios.request({
       url: uri,
       method: route.method,
       headers: { ...headers, 'Idempotency-Key': idempotencyKey },
@@ -68,6 +75,7 @@ export async function api<Name extends RouteName>(
     // A guest network answers every address with its own page.
     if (typeof data !== 'object') throw new Error('The answer is not the backend’s');
     setOnline(true);
+    if (responseHeaders[REPLAYED_HEADER] === 'true') onReplay?.();
     return data as Answer<Name>;
   } catch (error) {
     const refusal = readFailure(error as AxiosError<Partial<Refusal> | null>);

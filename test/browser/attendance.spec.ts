@@ -1,4 +1,5 @@
 import { expect, test } from './fixtures';
+import { dropNextResponse } from './network';
 
 const standAt = ({ page }, latitude) =>
   page.context().setGeolocation({ latitude, longitude: 103.8, accuracy: 20 });
@@ -37,4 +38,27 @@ test('acceptance 3: clocking in 50 m away opens a record, and a second is blocke
   company.wait(20 * 60_000);
   await phone.tap('Clock out');
   await phone.sees('09:00 – 09:20');
+});
+
+test('a clock-in whose response was lost is not replayed by the next clock-in', async ({
+  company,
+  team,
+  phoneOf,
+}) => {
+  await company.addSite();
+  const phone = await phoneOf(team.staff, '/clock');
+  await dropNextResponse(phone.page, '**/api/attendance/clock-in');
+  await phone.tap('Clock in');
+  await phone.sees(/^Open$/);
+  company.wait(10 * 60_000);
+  await phone.tap('Clock out');
+  await phone.sees('09:00 – 09:10');
+
+  company.wait(10 * 60_000);
+  await phone.tap('Clock in');
+  await phone.sees('since 09:20');
+  expect((await team.staff.call('listAttendance')).items).toMatchObject([
+    { status: 'open' },
+    { status: 'closed' },
+  ]);
 });

@@ -136,7 +136,10 @@ test('a rejected claim is copied to a new draft and submitted again', async ({ t
   ]);
 });
 
-test('when no fix arrives in 20 s, the form gives advice and the draft still saves', async ({ team, phoneOf }) => {
+test('when no fix arrives in 20 s, the form gives advice and the draft still saves', async ({
+  team,
+  phoneOf,
+}) => {
   const phone = await phoneOf(team.staff, '/claims');
   await phone.page.clock.install();
   await phone.page.evaluate(() => {
@@ -151,5 +154,7 @@ test('when no fix arrives in 20 s, the form gives advice and the draft still sav
 
   await phone.type('Amount', '40');
   await phone.tap('Save draft');
-  await expect.poll(() => team.staff.call('listClaims')).toMatchObject({ items: [{ status: 'draft', amount: '40.00' }] });
+  await expect
+    .poll(() => team.staff.call('listClaims'))
+    .toMatchObject({ items: [{ status: 'draft', amount: '40.00' }] });
 });

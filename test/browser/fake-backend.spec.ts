@@ -5,7 +5,11 @@ import { test as base, BROWSER_BUILD, expect } from './fixtures';
 /** The production browser build against the fake backend. `phone` is signed in as its one user, on Home. */
 const test = base.extend({
   company: async ({ options }, provide) => {
-    const backend = await startFakeBackend({ withApprovers: false, browserBuildDirectory: BROWSER_BUILD, ...options });
+    const backend = await startFakeBackend({
+      withApprovers: false,
+      browserBuildDirectory: BROWSER_BUILD,
+      ...options,
+    });
     await provide(backend);
     await backend.close();
   },
@@ -58,7 +62,10 @@ test('a slow list shows as loading, not as empty', async ({ company, phone }) =>
   await phone.doesNotSee('No claims yet');
 });
 
-test('a slow save shows a spinner and then the 20 s timeout, and a retry files it once', async ({ company, phone }) => {
+test('a slow save shows a spinner and then the 20 s timeout, and a retry files it once', async ({
+  company,
+  phone,
+}) => {
   await fillLeadForm(phone);
   await company.setFault({ delayMs: LONG_DELAY_MS, route: 'createLead', count: 1 });
   await phone.tap('Save lead');
@@ -98,7 +105,10 @@ test('a 500 on a save keeps the form’s values for a retry', async ({ company, 
   await phone.sees('Lead saved');
 });
 
-test('a 503 shows the cached list under the Offline banner until the backend recovers', async ({ company, phone }) => {
+test('a 503 shows the cached list under the Offline banner until the backend recovers', async ({
+  company,
+  phone,
+}) => {
   await addLead(company.staff);
   await phone.tap('Leads');
   await phone.sees('Harbour Cranes');

@@ -1,5 +1,6 @@
 import { addLead, addMeeting } from '../server/leads';
 import { expect, test } from './fixtures';
+import { dropNextResponse } from './network';
 
 test.use({ timezoneId: 'Asia/Singapore' });
 
@@ -34,6 +35,25 @@ test('acceptance 11: a lead moves to proposal, and its meeting is saved with no 
   await expect(phone.control(/^Harbour Cranes.*1 Feb 2027, 10:00 · Site walk/)).toBeVisible();
   const [lead] = (await team.staff.call('listLeads', { query: { stage: 'proposal' } })).items;
   expect(await meetingsOf(team.staff, lead)).toMatchObject([{ title: 'Site walk', deviceEventId: null }]);
+});
+
+test('an edit after a lost response is reported as missing, and stays in the form', async ({
+  team,
+  phoneOf,
+}) => {
+  const phone = await phoneOf(team.staff, '/leads');
+  await phone.tap('New lead');
+  await phone.type('Company', 'Harbour Cranes');
+  await phone.type('Contact name', 'Head Buyer');
+  await dropNextResponse(phone.page, '**/api/leads');
+  await phone.tap('Save lead');
+  await phone.sees(/offline|cannot be reached/);
+
+  await phone.type('Notes (optional)', 'Call on Friday');
+  await phone.tap('Save lead');
+  await phone.sees('Your earlier try did go through');
+  await expect(phone.field('Notes (optional)')).toHaveValue('Call on Friday');
+  expect((await team.staff.call('listLeads')).items).toMatchObject([{ notes: '' }]);
 });
 
 test('two taps move a lead from its row, and a third undoes it', async ({ team, phoneOf }) => {

@@ -1,5 +1,6 @@
 import { submitClaim } from '../server/steps';
 import { expect, test } from './fixtures';
+import { dropNextResponse } from './network';
 
 const airplaneMode = ({ page }, isOn) => page.context().setOffline(isOn);
 const claimsOf = async (person) => (await person.call('listClaims')).items;
@@ -61,7 +62,7 @@ test('a draft and its photos outlive a kill, and lists come back from the cache'
 
 test('a submission whose answer is lost is filed once', async ({ team, phoneOf }) => {
   const phone = await phoneOf(team.staff, '/claims/new');
-  await phone.page.route('**/submit', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await dropNextResponse(phone.page, '**/submit');
   await phone.addPhotos();
   await phone.type('Amount', '40');
   await phone.tap('Submit');

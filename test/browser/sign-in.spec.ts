@@ -40,7 +40,11 @@ test('a link leads through sign-in to its screen, and a reload costs no SMS', as
   );
 });
 
-test('Resend counts down to a deadline, also while the app is suspended', async ({ company, team, phoneOf }) => {
+test('Resend counts down to a deadline, also while the app is suspended', async ({
+  company,
+  team,
+  phoneOf,
+}) => {
   const phone = await phoneOf(null);
   const sentAtMs = Date.now();
   await phone.page.clock.setFixedTime(sentAtMs);

@@ -33,7 +33,10 @@ testContract('a rejection is recorded for the requester and the approver', async
   const claim = await submitClaim(staff);
   await manager.call('rejectRequest', about(claim, 'No total on the receipt'));
   const { timeline } = await openRequest(staff, claim);
-  expect(timeline).toMatchObject([{ action: 'submit' }, { action: 'reject', comment: 'No total on the receipt' }]);
+  expect(timeline).toMatchObject([
+    { action: 'submit' },
+    { action: 'reject', comment: 'No total on the receipt' },
+  ]);
   expect(await manager.call('listDecided')).toMatchObject({ items: [{ targetId: claim.id }] });
 });
 

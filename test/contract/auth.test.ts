@@ -44,12 +44,15 @@ testContract('a session that is idle for 30 minutes needs a code', async ({ staf
   expect(await staff.refusal('getHome')).toMatchObject({ status: 403, code: 'code_required' });
 });
 
-testContract('the code of a recheck replaces the token', async ({ staff, stranger, createClient, lastCode }) => {
-  const { challengeId } = await staff.call('recheck');
-  const { token } = await stranger.call('confirmCode', { body: { challengeId, code: lastCode(staff) } });
-  expect(await createClient(token).call('getMe')).toMatchObject({ id: staff.id });
-  expect(await staff.refusal('getMe')).toMatchObject({ status: 401 });
-});
+testContract(
+  'the code of a recheck replaces the token',
+  async ({ staff, stranger, createClient, lastCode }) => {
+    const { challengeId } = await staff.call('recheck');
+    const { token } = await stranger.call('confirmCode', { body: { challengeId, code: lastCode(staff) } });
+    expect(await createClient(token).call('getMe')).toMatchObject({ id: staff.id });
+    expect(await staff.refusal('getMe')).toMatchObject({ status: 401 });
+  },
+);
 
 testContract('a second recheck returns the unexpired challenge', async ({ staff, wait }) => {
   const { challengeId } = await staff.call('recheck');

@@ -5,7 +5,9 @@ import { testContract } from './contract';
 testContract('a claim cannot be submitted without a photo', async ({ staff }) => {
   const draft = await draftClaim(staff);
   await staff.call('editClaim', { params: draft, body: { ...draft, photoIds: [] } });
-  expect(await staff.refusal('submitClaim', { params: draft, body: ON_SITE })).toMatchObject({ code: 'photo_needed' });
+  expect(await staff.refusal('submitClaim', { params: draft, body: ON_SITE })).toMatchObject({
+    code: 'photo_needed',
+  });
 });
 
 testContract('a claim cannot be submitted without a fix', async ({ staff }) => {

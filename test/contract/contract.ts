@@ -20,7 +20,8 @@ function normalizeResponses(responses) {
   }
 
   function normalizeValue(value) {
-    if (typeof value === 'string') return value.replace(UUID_PATTERN, replaceUuid).replace(ZERO_MILLISECONDS_PATTERN, '');
+    if (typeof value === 'string')
+      return value.replace(UUID_PATTERN, replaceUuid).replace(ZERO_MILLISECONDS_PATTERN, '');
     if (value === null || typeof value !== 'object') return value;
     if (Buffer.isBuffer(value)) return 'binary';
     if (Array.isArray(value)) return value.map(normalizeValue);

@@ -43,7 +43,10 @@ testContract('all=true returns a short list whole', async ({ staff }) => {
 });
 
 testContract('a repeated Idempotency-Key returns the first response and has no effect', async ({ staff }) => {
-  const input = { body: { company: 'Harbour Cranes', contactName: 'Buyer' }, headers: { 'idempotency-key': 'key' } };
+  const input = {
+    body: { company: 'Harbour Cranes', contactName: 'Buyer' },
+    headers: { 'idempotency-key': 'key' },
+  };
   const lead = await staff.call('createLead', input);
   expect(await staff.call('createLead', input)).toEqual(lead);
   expect(await staff.call('listLeads')).toMatchObject({ items: [lead] });

@@ -12,7 +12,9 @@ testContract('a request above the remaining cap is refused', async (backend) => 
   const { staff } = backend;
   await createApprovedRequest(backend);
   expect(await staff.call('getMedicalAllowance')).toMatchObject({ remaining: '500.00' });
-  expect(await staff.refusal('requestMedical', await medicalBill(staff, '600'))).toMatchObject({ code: 'over_cap' });
+  expect(await staff.refusal('requestMedical', await medicalBill(staff, '600'))).toMatchObject({
+    code: 'over_cap',
+  });
 });
 
 testContract('finance cannot read the description or the documents', async (backend) => {

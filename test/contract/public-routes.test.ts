@@ -125,7 +125,10 @@ function getRequestFields({ parameters = [], requestBody }) {
   const queryFields = parameters.filter((parameter) => parameter.in === 'query');
   if (!requestBody) return queryFields;
   const [{ schema }] = Object.values(requestBody.content);
-  const bodyFields = getPropertyNames(schema).map((name) => ({ name, required: schema.required?.includes(name) }));
+  const bodyFields = getPropertyNames(schema).map((name) => ({
+    name,
+    required: schema.required?.includes(name),
+  }));
   return [...queryFields, ...bodyFields];
 }
 
@@ -142,5 +145,7 @@ test.for(PUBLIC_ROUTES)('%s keeps its published fields', ([route, requestFieldNa
 
   expect(acceptedNames).toEqual(expect.arrayContaining(splitFieldNames(requestFieldNames)));
   expect(requestFieldNames.split(' ')).toEqual(expect.arrayContaining(requiredNames));
-  expect(getResponseFieldNames(operation)).toEqual(expect.arrayContaining(splitFieldNames(responseFieldNames)));
+  expect(getResponseFieldNames(operation)).toEqual(
+    expect.arrayContaining(splitFieldNames(responseFieldNames)),
+  );
 });

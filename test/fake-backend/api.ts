@@ -1,7 +1,7 @@
 import cookie from '@fastify/cookie';
 import cors from '@fastify/cors';
 import multipart from '@fastify/multipart';
-import { routes, type RouteName } from '@lanyard/core/api';
+import { REPLAYED_HEADER, routes, type RouteName } from '@lanyard/core/api';
 import { readInput } from '@lanyard/core/api/exchange';
 import type { Route } from '@lanyard/core/api/route';
 import { dayOf } from '@lanyard/core/rules/calendar';
@@ -25,8 +25,16 @@ const HTTP_METHODS: Route['method'][] = ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'
 type Handler = (context: PublicContext, input: object) => unknown;
 
 /** Mounts every route in the route table. A route with no entry in `handlers` responds 501. */
-export async function mountFakeApi(api: FastifyInstance, { services }: { services: FakeServices }): Promise<void> {
-  await api.register(cors, { origin: LOOPBACK_ORIGIN, credentials: true, methods: HTTP_METHODS });
+export async function mountFakeApi(
+  api: FastifyInstance,
+  { services }: { services: FakeServices },
+): Promise<void> {
+  await api.register(cors, {
+    origin: LOOPBACK_ORIGIN,
+    credentials: true,
+    methods: HTTP_METHODS,
+    exposedHeaders: [REPLAYED_HEADER],
+  });
   await api.register(cookie);
   await api.register(multipart);
   api.route({ method: HTTP_METHODS, url: '/*', handler: (_, reply) => reply.code(404).send(NOT_FOUND) });

@@ -37,17 +37,25 @@ test('a 401 fault does not affect public routes', async () => {
 
 test('a write that receives a delayed 500 has no effect', async () => {
   await backend.setFault({ status: 500, delayMs: 20, count: 1 });
-  const response = await backend.staff.send('createLead', { body: { company: 'Harbour Cranes', contactName: 'Buyer' } });
+  const response = await backend.staff.send('createLead', {
+    body: { company: 'Harbour Cranes', contactName: 'Buyer' },
+  });
   expect(response.status).toBe(500);
   expect(await backend.staff.call('listLeads')).toMatchObject({ items: [] });
 });
 
-test.for([{ status: 404 }, { route: 'unknownRoute' }, { slow: true }])('the fault %j is a 400', async (fault) => {
-  expect((await backend.setFault(fault)).status).toBe(400);
-});
+test.for([{ status: 404 }, { route: 'unknownRoute' }, { slow: true }])(
+  'the fault %j is a 400',
+  async (fault) => {
+    expect((await backend.setFault(fault)).status).toBe(400);
+  },
+);
 
 test('a route with no handler is a 501', async () => {
-  expect(await backend.staff.refusal('proposeMissedDay')).toMatchObject({ status: 501, code: 'not_implemented' });
+  expect(await backend.staff.refusal('proposeMissedDay')).toMatchObject({
+    status: 501,
+    code: 'not_implemented',
+  });
 });
 
 test.for([

@@ -1,3 +1,4 @@
+import { REPLAYED_HEADER } from '@lanyard/core/api';
 import type { UserContext } from './context';
 
 /** Runs `handleRequest` at most once for each Idempotency-Key of a POST. A refused request frees its key. */
@@ -10,7 +11,10 @@ export function runIdempotently(
 
   const key = `${user.id} ${url} ${headers['idempotency-key']}`;
   const firstResponse = store.responseByIdempotencyKey.get(key);
-  if (firstResponse) return firstResponse;
+  if (firstResponse) {
+    reply.header(REPLAYED_HEADER, 'true');
+    return firstResponse;
+  }
 
   // Cloned because the stored record can be mutated before the request is repeated.
   const response = handleRequest().then((body) => structuredClone(body));

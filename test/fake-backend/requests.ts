@@ -15,7 +15,10 @@ import { getPage, toSortKey } from './paging';
 export const COUNTED_STATUSES: Status[] = ['pending', 'approved', 'paid'];
 
 /** Returns the requests of every user. An undefined `targetType` matches every kind. */
-export function listAllRequests<Type extends TargetType>({ store }: UserContext, targetType?: Type): RequestOf<Type>[] {
+export function listAllRequests<Type extends TargetType>(
+  { store }: UserContext,
+  targetType?: Type,
+): RequestOf<Type>[] {
   const requests = [...store.requests.values()];
   return requests.filter((request) => !targetType || request.targetType === targetType) as RequestOf<Type>[];
 }
@@ -42,7 +45,11 @@ export function getOwnRequestPage<Type extends TargetType>(
   return getPage(requests, query, ({ createdAt, id }) => toSortKey(createdAt, id));
 }
 
-export function loadRequest<Type extends TargetType>(context: UserContext, targetType: Type, id: string): RequestOf<Type> {
+export function loadRequest<Type extends TargetType>(
+  context: UserContext,
+  targetType: Type,
+  id: string,
+): RequestOf<Type> {
   return found(listAllRequests(context, targetType).find((request) => request.id === id));
 }
 

@@ -5,8 +5,18 @@ export type SeedUser = Pick<User, 'displayName' | 'email' | 'phone' | 'roles'>;
 /** The manager and the finance officer are optional. They exist because nobody decides their own request. */
 export const SEED_USERS = {
   staff: { displayName: 'Demo Staff', email: 'staff@example.com', phone: '+12015550100', roles: [] },
-  manager: { displayName: 'Demo Manager', email: 'manager@example.com', phone: '+12015550101', roles: ['approver'] },
-  finance: { displayName: 'Demo Finance', email: 'finance@example.com', phone: '+12015550102', roles: ['finance'] },
+  manager: {
+    displayName: 'Demo Manager',
+    email: 'manager@example.com',
+    phone: '+12015550101',
+    roles: ['approver'],
+  },
+  finance: {
+    displayName: 'Demo Finance',
+    email: 'finance@example.com',
+    phone: '+12015550102',
+    roles: ['finance'],
+  },
 } satisfies Record<string, SeedUser>;
 
 export const SEED_COMPANY = { name: 'Example Works', currency: 'SGD' };

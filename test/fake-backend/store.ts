@@ -65,7 +65,11 @@ function createUser(seedUser: SeedUser, createdAt: Instant, managerId: string | 
 function createUsers(createdAt: Instant, withApprovers: boolean): User[] {
   if (!withApprovers) return [createUser(SEED_USERS.staff, createdAt)];
   const manager = createUser(SEED_USERS.manager, createdAt);
-  return [createUser(SEED_USERS.staff, createdAt, manager.id), manager, createUser(SEED_USERS.finance, createdAt)];
+  return [
+    createUser(SEED_USERS.staff, createdAt, manager.id),
+    manager,
+    createUser(SEED_USERS.finance, createdAt),
+  ];
 }
 
 export function createSeededStore(now: Instant, withApprovers: boolean): Store {

@@ -5,7 +5,8 @@ import { clockIn, clockOut, historyOf } from './actions';
 import { selectMySites } from './queries';
 
 export const attendanceHandlers: Handlers<typeof attendanceRoutes> = {
-  listMySites: async ({ db, user }, { query }) => sliceToPage(await selectMySites(db, { userId: user.id }), query),
+  listMySites: async ({ db, user }, { query }) =>
+    sliceToPage(await selectMySites(db, { userId: user.id }), query),
   listAttendance: (call, { query }) => historyOf(call, call.user.id, query),
   clockIn: (call, { body: { siteId, ...fix } }) => clockIn(call, siteId, fix),
   clockOut: (call, { body }) => clockOut(call, body),

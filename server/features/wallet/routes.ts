@@ -10,5 +10,8 @@ export const walletHandlers: Handlers<typeof walletRoutes> = {
     const entries = await selectEntries(db, { userId: user.id, ...newestFirst(query) });
     return toPage(entries, query, ({ createdAt, id }) => [createdAt, id]);
   },
-  requestWithdrawal: async (call, { body }) => ({ ...(await requestWithdrawal(call, body.amount)), type: 'withdrawal' }),
+  requestWithdrawal: async (call, { body }) => ({
+    ...(await requestWithdrawal(call, body.amount)),
+    type: 'withdrawal',
+  }),
 };

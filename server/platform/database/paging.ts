@@ -1,5 +1,11 @@
 import { id, instant } from '@lanyard/core/api/fields';
-import { BAD_CURSOR, onePage, type Page, type PageQuery, type ShortListQuery } from '@lanyard/core/api/paging';
+import {
+  BAD_CURSOR,
+  onePage,
+  type Page,
+  type PageQuery,
+  type ShortListQuery,
+} from '@lanyard/core/api/paging';
 import { refuse, Refused } from '@lanyard/core/rules/refusal';
 import { MAX as LAST_ID } from 'uuid';
 import { z } from 'zod';

@@ -1,5 +1,6 @@
+import { REPLAYED_HEADER } from '@lanyard/core/api';
 import { refuse, Refused } from '@lanyard/core/rules/refusal';
-import type { FastifyRequest } from 'fastify';
+import type { FastifyReply } from 'fastify';
 import { inTransaction, type StaffCall } from '../call';
 import { prepare, type Slots } from '../database/prepare';
 
@@ -16,9 +17,10 @@ const keepAnswer = prepare(
  */
 export async function commitOnce<Answer>(
   call: StaffCall,
-  { headers, method, url }: FastifyRequest,
+  reply: FastifyReply,
   work: (call: StaffCall) => Promise<Answer>,
 ): Promise<Answer> {
+  const { headers, method, url } = reply.request;
   const key = method === 'POST' ? headers['idempotency-key']?.toString() : undefined;
   if (!key) return inTransaction(call, work);
   if (key.length > LONGEST_KEY) {
@@ -39,6 +41,7 @@ export async function commitOnce<Answer>(
       .where((eb) => eb.and(identity))
       .executeTakeFirst();
     if (!first) throw error;
+    reply.header(REPLAYED_HEADER, 'true');
     return JSON.parse(first.answer) as Answer;
   }
 }

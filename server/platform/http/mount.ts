@@ -41,8 +41,8 @@ async function serve(route: Route, handler: Handler, open: OpenCall): Promise<un
   const call = await admit(open, route.access);
   const input = readInput(route, request);
   if (route.method === 'GET' || route.access === 'any-session') return handler(call, input);
-  if (!route.upload) return commitOnce(call, request, (inside) => handler(inside, input));
+  if (!route.upload) return commitOnce(call, call.reply, (inside) => handler(inside, input));
 
-  const uploadCall: UploadCall = { ...call, commit: (work) => commitOnce(call, request, work) };
+  const uploadCall: UploadCall = { ...call, commit: (work) => commitOnce(call, call.reply, work) };
   return handler(uploadCall, { ...input, file: await readUpload(request, route.upload.maxBytes) });
 }

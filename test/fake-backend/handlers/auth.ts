@@ -23,7 +23,11 @@ import type { CodeHistory, StoredChallenge } from '../store';
 
 /** Throws `locked` while `user` is locked out. */
 function loadCodeHistory({ store, nowMs }: PublicContext, user: User): CodeHistory {
-  const history = store.codeHistoryByUserId.get(user.id) ?? { wrongCodeCount: 0, lockedUntilMs: null, sendTimesMs: [] };
+  const history = store.codeHistoryByUserId.get(user.id) ?? {
+    wrongCodeCount: 0,
+    lockedUntilMs: null,
+    sendTimesMs: [],
+  };
   store.codeHistoryByUserId.set(user.id, history);
   enforce(checkLockout(history.lockedUntilMs, nowMs));
   return history;
@@ -55,7 +59,10 @@ function toChallengeResponse({ id, user, sentAtMs }: StoredChallenge, nowMs: num
   };
 }
 
-function sendCode(context: PublicContext, { id, user, session }: Pick<StoredChallenge, 'id' | 'user' | 'session'>): Challenge {
+function sendCode(
+  context: PublicContext,
+  { id, user, session }: Pick<StoredChallenge, 'id' | 'user' | 'session'>,
+): Challenge {
   const { store, nowMs } = context;
   const { sendTimesMs } = loadCodeHistory(context, user);
   enforce(checkSendCaps(sendTimesMs, nowMs));
@@ -73,7 +80,13 @@ export const authHandlers: FakeHandlers<typeof authRoutes> = {
     const attemptId = randomUUID();
     const nonce = randomUUID();
     store.nonceByAttemptId.set(attemptId, nonce);
-    return { attemptId, nonce, issuer: identity.issuer, clientId: identity.clientId, companyName: company.name };
+    return {
+      attemptId,
+      nonce,
+      issuer: identity.issuer,
+      clientId: identity.clientId,
+      companyName: company.name,
+    };
   },
 
   async proveWorkAccount(context, { body: { attemptId, idToken } }) {

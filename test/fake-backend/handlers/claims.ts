@@ -68,7 +68,9 @@ export const claimHandlers: FakeHandlers<typeof claimRoutes> = {
   },
 
   createClaim(context, { body: { id = createId(), ...fields } }) {
-    const metadata = context.store.requests.has(id) ? loadOwnDraft(context, id) : createClaimMetadata(context, id);
+    const metadata = context.store.requests.has(id)
+      ? loadOwnDraft(context, id)
+      : createClaimMetadata(context, id);
     return saveDraft(context, metadata, fields);
   },
 

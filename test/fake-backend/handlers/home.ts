@@ -15,7 +15,9 @@ export const homeHandlers: FakeHandlers<typeof homeRoutes> = {
 
   getHome(context) {
     const { now, today, company, user, store } = context;
-    const recordsToday = listOwnAttendance(context).filter(({ clockOutAt }) => !clockOutAt || dayOf(clockOutAt) === today);
+    const recordsToday = listOwnAttendance(context).filter(
+      ({ clockOutAt }) => !clockOutAt || dayOf(clockOutAt) === today,
+    );
     const [annualBalance] = listOwnBalances(context);
     return {
       now,

@@ -1,6 +1,13 @@
 import type { Lead, leadRoutes, Meeting, StageTotal, UpcomingMeeting } from '@lanyard/core/api/leads';
 import { onePage } from '@lanyard/core/api/paging';
-import { endOf, inCommon, MOST_SIMILAR_SHOWN, searchTerms, searchTextOf, STAGES } from '@lanyard/core/rules/leads';
+import {
+  endOf,
+  inCommon,
+  MOST_SIMILAR_SHOWN,
+  searchTerms,
+  searchTextOf,
+  STAGES,
+} from '@lanyard/core/rules/leads';
 import { found } from '@lanyard/core/rules/refusal';
 import { instantAt } from '@lanyard/server/platform/call';
 import { v7 as createId } from 'uuid';
@@ -77,7 +84,11 @@ export const leadHandlers: FakeHandlers<typeof leadRoutes> = {
     );
     const leadsInStage = matchingLeads.filter(({ stage }) => !query.stage || stage === query.stage);
     const { items, nextCursor } = getPage(leadsInStage, query, getLeadSortKey);
-    return { items: items.map((lead) => toLeadResponse(context, lead)), nextCursor, stages: getStageTotals(matchingLeads) };
+    return {
+      items: items.map((lead) => toLeadResponse(context, lead)),
+      nextCursor,
+      stages: getStageTotals(matchingLeads),
+    };
   },
 
   listSimilarLeads(context, { query }) {
@@ -108,7 +119,8 @@ export const leadHandlers: FakeHandlers<typeof leadRoutes> = {
   },
 
   getMeeting: (context, { params }) => loadOwnMeeting(context, params.id),
-  editMeeting: (context, { params, body }) => saveMeeting(context, { ...loadOwnMeeting(context, params.id), ...body }),
+  editMeeting: (context, { params, body }) =>
+    saveMeeting(context, { ...loadOwnMeeting(context, params.id), ...body }),
 
   deleteMeeting(context, { params }) {
     const meeting = loadOwnMeeting(context, params.id);

@@ -4,7 +4,13 @@ import { checkMedical } from '@lanyard/core/rules/medical';
 import { enforce } from '@lanyard/core/rules/refusal';
 import type { FakeHandlers, UserContext } from '../context';
 import { subtractAmount, sumAmounts } from '../money';
-import { COUNTED_STATUSES, createRequestBase, getOwnRequestPage, listOwnRequests, submitRequest } from '../requests';
+import {
+  COUNTED_STATUSES,
+  createRequestBase,
+  getOwnRequestPage,
+  listOwnRequests,
+  submitRequest,
+} from '../requests';
 import { checkPhotoOwnership } from './photos';
 
 function getMedicalAllowance(context: UserContext): MedicalAllowance {
@@ -23,8 +29,14 @@ export const medicalHandlers: FakeHandlers<typeof medicalRoutes> = {
   listMedical: (context, { query }) => getOwnRequestPage(context, 'medical', query),
 
   requestMedical(context, { body }) {
-    enforce(checkMedical({ amount: body.amount, photoCount: body.photoIds.length }, getMedicalAllowance(context)));
+    enforce(
+      checkMedical({ amount: body.amount, photoCount: body.photoIds.length }, getMedicalAllowance(context)),
+    );
     enforce(checkPhotoOwnership(context, body.photoIds));
-    return submitRequest<MedicalRequest>(context, { ...createRequestBase(context), ...body, targetType: 'medical' });
+    return submitRequest<MedicalRequest>(context, {
+      ...createRequestBase(context),
+      ...body,
+      targetType: 'medical',
+    });
   },
 };

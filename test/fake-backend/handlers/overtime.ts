@@ -4,7 +4,13 @@ import { checkOvertime, overtimeMinutes, UNKNOWN_SITE } from '@lanyard/core/rule
 import { enforce, Refused } from '@lanyard/core/rules/refusal';
 import type { Status } from '@lanyard/core/rules/statuses';
 import type { FakeHandlers, UserContext } from '../context';
-import { COUNTED_STATUSES, createRequestBase, getOwnRequestPage, listOwnRequests, submitRequest } from '../requests';
+import {
+  COUNTED_STATUSES,
+  createRequestBase,
+  getOwnRequestPage,
+  listOwnRequests,
+  submitRequest,
+} from '../requests';
 
 function sumMinutesThisMonth(context: UserContext, status: Status): number {
   return listOwnRequests(context, 'overtime', [status])

@@ -27,7 +27,8 @@ export const photoHandlers: FakeHandlers<typeof photoRoutes> = {
 
   getPhoto(context, { params, query }) {
     const photo = found(context.store.photos.get(params.id));
-    if (photo.ownerId !== context.user.id && !isOnReadableRequest(context, params.id)) throw new Refused(NOT_FOUND);
+    if (photo.ownerId !== context.user.id && !isOnReadableRequest(context, params.id))
+      throw new Refused(NOT_FOUND);
     return { type: 'image/jpeg', body: photo[query.size] };
   },
 };

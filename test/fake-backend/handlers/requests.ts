@@ -1,5 +1,12 @@
 import type { User } from '@lanyard/core/api/home';
-import type { InboxRow, RequestRow, requestRoutes, SeveralApproved, Target, Verdict } from '@lanyard/core/api/requests';
+import type {
+  InboxRow,
+  RequestRow,
+  requestRoutes,
+  SeveralApproved,
+  Target,
+  Verdict,
+} from '@lanyard/core/api/requests';
 import { actionsOpenTo, asSeenBy, checkDecision, rowOf, statusAfter } from '@lanyard/core/rules/approval';
 import { kindOf, type AnyRequest, type TargetType } from '@lanyard/core/rules/kinds';
 import { hasRole } from '@lanyard/core/rules/people';
@@ -49,7 +56,12 @@ function getInboxSortKey(row: InboxRow): string {
   return `${priority} ${toSortKey(row.submittedAt, row.targetId)}`;
 }
 
-function decideRequest(context: UserContext, target: Target, decision: Decision, { version, comment }: Verdict): AnyRequest {
+function decideRequest(
+  context: UserContext,
+  target: Target,
+  decision: Decision,
+  { version, comment }: Verdict,
+): AnyRequest {
   const { store, user, now } = context;
   const request = loadRequest(context, target.targetType, target.id);
   enforce(checkDecision(decision, request, getStanding(context, request), version));
@@ -115,7 +127,8 @@ export const requestHandlers: FakeHandlers<typeof requestRoutes> = {
     return result;
   },
 
-  takeBackRequest: (context, { params }) => withdrawRequest(context, loadRequest(context, params.targetType, params.id)),
+  takeBackRequest: (context, { params }) =>
+    withdrawRequest(context, loadRequest(context, params.targetType, params.id)),
   approveRequest: (context, { params, body }) => decideRequest(context, params, 'approve', body),
   rejectRequest: (context, { params, body }) => decideRequest(context, params, 'reject', body),
   payRequest: (context, { params, body }) => decideRequest(context, params, 'pay', body),
