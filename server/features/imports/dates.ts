@@ -20,21 +20,23 @@ function readAs(formats: string[], text: string): Day | undefined {
   return date && toDay(date);
 }
 
-function problemWith(text: string, date?: Day, other?: Day): string {
+function describeDateError(text: string, date?: Day, other?: Day): string {
   if (date && other) return `This could be ${sayDay(date)} or ${sayDay(other)}. Write the month as a word`;
   if (/^\d{5}$/.test(text)) return 'This is a spreadsheet’s number for a day. Format the column as dates';
+  if (/^\d\d?([-/.]\d\d?){2}$/.test(text))
+    return 'This does not show which number is the year. Write the year with four digits';
   return 'Write a real date, such as 25 Dec 2027';
 }
 
 /**
- * Reads the dates of one column. 01/02/2027 is read only where the column's other dates, such as
- * 25/12/2027, show whether the day or the month comes first.
+ * An ambiguous date such as 01/02/2027 parses only if another of `fileDates`, such as 25/12/2027, determines
+ * the order of day and month.
  */
-export function datesLike(column: readonly string[]): Cell<Day> {
-  const proves = (order: string[], other: string[]): boolean =>
-    column.some((text) => readAs(order, text) && !readAs(other, text));
-  const isDayFirst = proves(DAY_FIRST, MONTH_FIRST);
-  const isMonthFirst = proves(MONTH_FIRST, DAY_FIRST);
+export function createDateSchema(fileDates: readonly string[]): Cell<Day> {
+  const requiresOrder = (order: string[], otherOrder: string[]): boolean =>
+    fileDates.some((text) => readAs(order, text) && !readAs(otherOrder, text));
+  const isDayFirst = requiresOrder(DAY_FIRST, MONTH_FIRST);
+  const isMonthFirst = requiresOrder(MONTH_FIRST, DAY_FIRST);
   const orders =
     isDayFirst === isMonthFirst ? [DAY_FIRST, MONTH_FIRST] : [isDayFirst ? DAY_FIRST : MONTH_FIRST];
 
@@ -43,7 +45,7 @@ export function datesLike(column: readonly string[]): Cell<Day> {
     .transform((text, context) => {
       const [date, other] = new Set([CERTAIN, ...orders].flatMap((formats) => readAs(formats, text) ?? []));
       if (date && !other) return date;
-      context.addIssue(problemWith(text, date, other));
+      context.addIssue(describeDateError(text, date, other));
       return z.NEVER;
     })
     .pipe(day);

@@ -13,8 +13,8 @@ export interface Column<Value = unknown> {
   also?: string[];
   /** Headings that are read even where the file has the template's own. */
   rather?: string[];
-  /** A function, where the reading of one cell depends on the whole column. */
-  cell: z.ZodType<Value> | ((column: string[]) => z.ZodType<Value>);
+  /** The cell's schema, or a factory for it if parsing depends on the other `rows` of the file. */
+  cell: z.ZodType<Value> | ((rows: Line['cells'][]) => z.ZodType<Value>);
 }
 
 /** One row of data. A blank cell is in neither `cells` nor `fields`, and a refused one is only in `cells`. */

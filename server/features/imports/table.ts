@@ -27,15 +27,22 @@ function keysOf({ rather = [], heading, also = [] }: Column): string[] {
   return [...rather, heading, ...also].map(keyOf);
 }
 
-/** A remark in brackets, as in "Mobile (optional)", is no part of a heading, unless it is a unit that would mislead. */
-function keysIn(cells: string[]): string[] {
-  return cells
-    .slice(0, MOST_COLUMNS)
-    .map((cell) => keyOf(clipped(cell).replace(/\((?!km|mi|ft|feet|h).*\)/i, '')));
+/** Units that no importer converts. "Radius (km)" must not match the Radius column, which is in metres. */
+const UNSUPPORTED_UNIT = /\b(km|kilomet\w+|mi|miles?|ft|feet|yds?|yards?|h|hrs?|hours?|weeks?)\b/i;
+
+/** Removes a parenthetical such as "(optional)", unless it names an unsupported unit. */
+function stripParenthetical(heading: string): string {
+  return heading.replace(/\(.*\)/, (parenthetical) =>
+    UNSUPPORTED_UNIT.test(parenthetical) ? parenthetical : '',
+  );
+}
+
+function getHeadingKeys(cells: string[]): string[] {
+  return cells.slice(0, MOST_COLUMNS).map((cell) => keyOf(stripParenthetical(clipped(cell))));
 }
 
 export function placesIn(cells: string[], { columns }: Importer): Header['places'] {
-  const keys = keysIn(cells);
+  const keys = getHeadingKeys(cells);
   const places = new Map<string, number>();
   for (const [field, column] of Object.entries(columns)) {
     const key = keysOf(column).find((known) => keys.includes(known));
@@ -67,7 +74,7 @@ function findHeader(sheets: Sheet[], importer: Importer): Header {
     );
   }
 
-  const keys = keysIn(header.cells);
+  const keys = getHeadingKeys(header.cells);
   const twice = [...header.places.values()].find((place) => keys.includes(keys[place] ?? '', place + 1));
   if (twice !== undefined) {
     throw unreadable(`Two columns are headed “${headingAt(header, twice)}”. Remove or rename one of them`);
@@ -79,15 +86,25 @@ function headingAt({ cells }: Header, place: number): string {
   return clipped(tidy(cells[place] ?? ''), 60);
 }
 
-const SHIFTED = refuse(
+const TOO_MANY_CELLS = refuse(
   'shifted',
   'This row has more cells than there are headings. Put quotation marks around a value that holds a comma',
 );
 
-function lineOf({ row, cells }: GridRow, header: Header): RawLine {
-  const filled: RawLine['cells'] = {};
-  for (const [field, place] of header.places) filled[field] = tidy(cells[place] ?? '') || undefined;
-  return { row, cells: filled, refusals: cells.slice(header.cells.length).some(isFilled) ? [SHIFTED] : [] };
+/**
+ * An unquoted delimiter, as in 17,5, shifts the later cells to the right, and the surplus cell may be blank.
+ * Blank surplus cells are therefore accepted only if every row has them, as with a trailing delimiter.
+ */
+function mapRowsToLines(rows: GridRow[], header: Header): RawLine[] {
+  const headingCount = header.cells.length;
+  const minCellCount = rows.reduce((count, { cells }) => Math.min(count, cells.length), Infinity);
+  const expectedCellCount = Math.max(headingCount, minCellCount);
+  return rows.map(({ row, cells }) => {
+    const cellsByField: RawLine['cells'] = {};
+    for (const [field, index] of header.places) cellsByField[field] = tidy(cells[index] ?? '') || undefined;
+    const isShifted = cells.length > expectedCellCount || cells.slice(headingCount).some(isFilled);
+    return { row, cells: cellsByField, refusals: isShifted ? [TOO_MANY_CELLS] : [] };
+  });
 }
 
 /** Totals at the foot, units under the headings, a ruled line, or a note beside the table. */
@@ -119,11 +136,11 @@ export function tableIn(sheets: Sheet[], importer: Importer): Table {
 
   const used = new Set(header.places.values());
   return {
-    lines: rows.map((row) => lineOf(row, header)),
+    lines: mapRowsToLines(rows, header),
     headings: Object.fromEntries(
       [...header.places].map(([field, place]) => [field, headingAt(header, place)]),
     ),
-    unusedColumns: keysIn(header.cells).flatMap((key, place) =>
+    unusedColumns: getHeadingKeys(header.cells).flatMap((key, place) =>
       key && !used.has(place) && rows.some(({ cells }) => isFilled(cells[place] ?? ''))
         ? headingAt(header, place)
         : [],
@@ -136,7 +153,7 @@ export function tableIn(sheets: Sheet[], importer: Importer): Table {
 export function readLines(lines: RawLine[], { columns }: Importer): Line<Record<string, unknown>>[] {
   const readers = Object.entries(columns).map(([field, { cell }]) => ({
     field,
-    reader: typeof cell === 'function' ? cell(lines.flatMap(({ cells }) => cells[field] ?? [])) : cell,
+    reader: typeof cell === 'function' ? cell(lines.map(({ cells }) => cells)) : cell,
   }));
   return lines.map((line) => {
     const fields: Record<string, unknown> = {};

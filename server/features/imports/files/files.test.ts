@@ -175,3 +175,31 @@ test('a small workbook that would fill the memory is refused', async ({ desk }) 
     'far outside its table',
   );
 });
+
+test('an error cell in a workbook is refused by row and column', async ({ desk }) => {
+  const entries = unzipSync(await workbook(CELLS));
+  const sheetPath = 'xl/worksheets/sheet1.xml';
+  const errorCell = '<c r="C2" t="e"><f>NA()</f><v>#N/A</v></c>';
+  entries[sheetPath] = strToU8(strFromU8(entries[sheetPath]).replace(/<c r="C2".*?<\/c>/, errorCell));
+
+  const report = await desk.preview('people', Buffer.from(zipSync(entries)), 'a.xlsx');
+  expect(faultsIn(report)).toEqual([expect.stringMatching(/^2 Employee number: A formula has failed/)]);
+});
+
+test('an unquoted comma is refused even if the surplus cell is blank', async ({ desk }) => {
+  const report = await desk.preview('people', `${CLEAN}bo@example.com,Berg, Bo,\n`);
+  expect(faultsIn(report)).toEqual([expect.stringMatching(/^4 : This row has more cells/)]);
+});
+
+test('a trailing delimiter on every data row is accepted', async ({ desk }) => {
+  const report = await desk.preview('people', ['E-mail,Name', 'a@example.com,A,', 'b@example.com,B,']);
+  expect(report.counts.added).toBe(2);
+});
+
+test.for(['Radius (km)', 'Radius (in feet)', 'Radius (yards)'])(
+  'the column %s is not read as metres',
+  async (heading, { desk }) => {
+    const report = await desk.preview('sites', [`Name,Lat,Lng,${heading}`, 'North Yard,1.3,103.8,200']);
+    expect(report.unusedColumns).toEqual([heading]);
+  },
+);

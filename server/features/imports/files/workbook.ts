@@ -1,5 +1,5 @@
 import { Refused } from '@lanyard/core/rules/refusal';
-import { strFromU8, unzipSync } from 'fflate';
+import { strFromU8, strToU8, unzipSync, zipSync, type Unzipped } from 'fflate';
 import readSheets from 'read-excel-file/universal';
 import { checkRowCount, isFilled, tooLarge, unreadable, type Sheet } from './grid';
 
@@ -9,8 +9,10 @@ const MOST_CELLS = 5_000_000;
 export async function readWorkbook(bytes: Buffer): Promise<Sheet[]> {
   try {
     checkUnpackedSize(bytes);
-    checkExtent(bytes);
-    return (await readSheets(bytes)).map(({ sheet, data }) => ({
+    const entries = unzipSync(bytes);
+    checkExtent(entries);
+    const archive = zipSync(convertErrorCellsToText(entries), { level: 0 });
+    return (await readSheets(Buffer.from(archive))).map(({ sheet, data }) => ({
       name: sheet,
       rows: data
         .map((cells, index) => ({ row: index + 1, cells: cells.map(asTyped) }))
@@ -41,9 +43,10 @@ function checkUnpackedSize(bytes: Buffer): void {
 }
 
 /** The reader fills the whole rectangle up to the farthest cell, so one stray cell could use up the memory. */
-function checkExtent(bytes: Buffer): void {
-  let cells = 0;
-  for (const xml of Object.values(unzipSync(bytes, { filter: ({ name }) => name.endsWith('.xml') }))) {
+function checkExtent(entries: Unzipped): void {
+  let cellCount = 0;
+  for (const [path, xml] of Object.entries(entries)) {
+    if (!path.endsWith('.xml')) continue;
     let width = 0;
     let height = 0;
     let filledRows = 0;
@@ -53,11 +56,24 @@ function checkExtent(bytes: Buffer): void {
       width = Math.max(width, columnNumber(letters));
       height = Math.max(height, Number(digits));
     }
-    cells += width * height;
+    cellCount += width * height;
   }
-  if (cells > MOST_CELLS) {
+  if (cellCount > MOST_CELLS) {
     throw tooLarge('This workbook has cells far outside its table. Copy the table alone into a new workbook');
   }
+}
+
+/**
+ * read-excel-file returns an error cell (`t="e"`, such as #N/A) as empty, which an import treats as "leave
+ * unchanged". As a string cell (`t="str"`) it fails validation with its row and column, as it does in a CSV file.
+ */
+function convertErrorCellsToText(entries: Unzipped): Unzipped {
+  const converted = { ...entries };
+  for (const [path, xml] of Object.entries(entries)) {
+    if (!path.startsWith('xl/worksheets/')) continue;
+    converted[path] = strToU8(strFromU8(xml).replaceAll(' t="e"', ' t="str"'));
+  }
+  return converted;
 }
 
 function columnNumber(letters: string): number {

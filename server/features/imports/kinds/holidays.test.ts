@@ -149,3 +149,13 @@ test('a row runs through its last day, which must be a real one and not before t
   expect(faultsIn(await until('46447'))).toEqual([expect.stringContaining('Format the column as dates')]);
   expect(faultsIn(await until('2027-02-29'))).toEqual(['2 Last day: Write a real date, such as 25 Dec 2027']);
 });
+
+test('the Date column determines the order of day and month in the Last day column', async ({ desk }) => {
+  const report = await desk.preview('holidays', ['Date,Last day,Name', '28/02/2027,01/03/2027,Break']);
+  expect(days(report)).toEqual(['2027-02-28 Break', '2027-03-01 Break']);
+});
+
+test('a numeric date with a two-digit year is refused with the cause', async ({ desk }) => {
+  const report = await desk.preview('holidays', ['Date,Name', '25/12/27,Christmas Day']);
+  expect(faultsIn(report)).toEqual([expect.stringContaining('Write the year with four digits')]);
+});

@@ -5,7 +5,8 @@ import { IMPORT_COLUMNS, IMPORT_MAX_HOLIDAYS } from '@lanyard/core/rules/imports
 import { refuse, type Refusal } from '@lanyard/core/rules/refusal';
 import { sayDay } from '@lanyard/core/rules/wording';
 import { holidayNames, saveHolidays } from '../../leave-admin/holidays';
-import { datesLike } from '../dates';
+import type { Cell } from '../cells';
+import { createDateSchema } from '../dates';
 import { tooManyHolidays } from '../files/grid';
 import { leftOut, outcomeOf, refusedFor, type Importer, type Line, type Verdict } from '../importer';
 
@@ -22,13 +23,17 @@ const LONGEST_DAYS = 31;
 
 export const holidays: Importer<Fields> = {
   columns: {
-    date: { ...COLUMNS.date, also: ['Holiday date', 'First day', 'Start date', 'From'], cell: datesLike },
+    date: {
+      ...COLUMNS.date,
+      also: ['Holiday date', 'First day', 'Start date', 'From'],
+      cell: createHolidayDateSchema,
+    },
     name: {
       ...COLUMNS.name,
       also: ['Holiday name', 'Holiday', 'Title', 'Summary', 'Description'],
       cell: holidayForm.shape.name,
     },
-    lastDate: { ...COLUMNS.lastDate, also: ['End date', 'To', 'Until'], cell: datesLike },
+    lastDate: { ...COLUMNS.lastDate, also: ['End date', 'To', 'Until'], cell: createHolidayDateSchema },
   },
   needs: [['date'], ['name']],
 
@@ -64,6 +69,12 @@ export const holidays: Importer<Fields> = {
     };
   },
 };
+
+/** Both date columns of a file use the same order of day and month. */
+function createHolidayDateSchema(rows: Line['cells'][]): Cell<Day> {
+  const fileDates = rows.flatMap(({ date, lastDate }) => [date, lastDate]);
+  return createDateSchema(fileDates.filter((text) => text !== undefined));
+}
 
 function daysOf({ date, name, lastDate = date }: Partial<Fields>): Holiday[] | Refusal {
   if (!date || !lastDate) return refuse('incomplete', 'Enter the holiday’s date', 'date');

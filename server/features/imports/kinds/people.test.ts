@@ -1,6 +1,9 @@
 import { faultsIn, test } from '@lanyard/test/server/imports';
 import { expect } from 'vitest';
 
+const LINKED_OBJECT_ID = '00000000-0000-4000-8000-000000000abc';
+const UNLINKED_OBJECT_ID = '00000000-0000-4000-8000-000000000def';
+
 function staffList(count: number, phoneOf = (n) => `+65 8200 ${String(n).padStart(4, '0')}`) {
   const rows = Array.from({ length: count }, (_, index) => index + 2).map(
     (row) =>
@@ -85,11 +88,11 @@ test('an absent column and a blank cell leave their fields alone, and a change i
 });
 
 test('a file deactivates, and never reactivates', async ({ company, desk }) => {
-  const leaver = await company.hire({ active: false, authSubject: 'tenant/abc' });
+  const leaver = await company.hire({ active: false, authSubject: `tenant/${LINKED_OBJECT_ID}` });
   const leaving = await company.hire();
   const { rows, warnings } = await desk.save('people', [
     'E-mail,Active,Object Id',
-    `${leaver.email},Yes,abc`,
+    `${leaver.email},Yes,${LINKED_OBJECT_ID}`,
     `${leaving.email},No,`,
   ]);
 
@@ -138,11 +141,11 @@ test('an object id finds a linked person under a new address, and links nobody',
   company,
   desk,
 }) => {
-  const ana = await company.hire({ authSubject: 'tenant/abc' });
+  const ana = await company.hire({ authSubject: `tenant/${LINKED_OBJECT_ID}` });
   await desk.save('people', [
     'id,userPrincipalName,givenName,surname',
-    'ABC,married@example.com,,',
-    'def,bo@example.com,Bo,Berg',
+    `${LINKED_OBJECT_ID.toUpperCase()},married@example.com,,`,
+    `${UNLINKED_OBJECT_ID},bo@example.com,Bo,Berg`,
   ]);
   expect((await desk.person('married@example.com')).id).toBe(ana.id);
   expect(await desk.person('bo@example.com')).toMatchObject({ displayName: 'Bo Berg', authSubject: null });
@@ -183,4 +186,33 @@ test('every fault is named at once, under the file’s own heading', async ({ de
       /^6 Role: The last active administrator/,
     ].map((words) => expect.stringMatching(words)),
   );
+});
+
+test('an ID column that holds employee numbers is refused, not discarded', async ({ desk }) => {
+  const report = await desk.preview('people', ['ID,E-mail,Name', '1042,a@example.com,A']);
+  expect(faultsIn(report)).toEqual([expect.stringMatching(/^2 ID: .*head the column “Employee number”/)]);
+});
+
+test('an employee number that has lost its leading zeros is refused', async ({ company, desk }) => {
+  const { email } = await company.hire({ employeeNo: '007' });
+  const report = await desk.preview('people', ['E-mail,Employee number', `${email},7`]);
+  expect(faultsIn(report)).toEqual([expect.stringMatching(/^2 Employee number: Their number is 007/)]);
+});
+
+test('an employee number in scientific notation is refused', async ({ desk }) => {
+  const report = await desk.preview('people', ['E-mail,Name,Employee number', 'a@example.com,A,2.02701E+11']);
+  expect(faultsIn(report)).toEqual([expect.stringMatching(/^2 Employee number: .*rounded/)]);
+});
+
+test.for(['Name,Surname', 'First name,Name'])(
+  'the columns %s cause a split-name warning',
+  async (headings, { desk }) => {
+    const { warnings } = await desk.preview('people', [`E-mail,${headings}`, 'bo@example.com,Bo,Berg']);
+    expect(warnings).toContainEqual(expect.stringContaining('split over two columns'));
+  },
+);
+
+test('a full name beside a surname column causes no warning', async ({ desk }) => {
+  const file = ['E-mail,Name,Surname,Mobile', 'bo@example.com,Bo Berg,Berg,+6582000001'];
+  expect((await desk.preview('people', file)).warnings).toEqual([]);
 });

@@ -42,9 +42,11 @@ const roles = cell(
 );
 
 const AS_TEXT = 'Format the column as text and type it again';
-const phone = z
+/** A spreadsheet saves a long number in scientific notation, such as 6.59123E+09, and loses its last digits. */
+const unroundedText = z
   .string()
-  .refine((text) => !/^\d[.,]\d+e\+?\d+$/i.test(text), `The spreadsheet has rounded this number. ${AS_TEXT}`)
+  .refine((text) => !/^\d[.,]\d+e\+?\d+$/i.test(text), `The spreadsheet has rounded this number. ${AS_TEXT}`);
+const phone = unroundedText
   .refine(
     (text) => !/^[1-9]\d{9,}$/.test(text),
     `This lacks the + and country code, and a spreadsheet drops a +. ${AS_TEXT}`,
@@ -59,6 +61,13 @@ const bankDigits = z
   )
   .nullable()
   .pipe(shape.bankLast4.unwrap());
+/** Entra heads this column "id", which in an HR system's file usually means the employee number. */
+const entraObjectId = z
+  .string()
+  .toLowerCase()
+  .pipe(
+    z.guid('This is not an Entra object id. If it is the employee number, head the column “Employee number”'),
+  );
 
 export const people: Importer<Fields> = {
   columns: {
@@ -84,7 +93,7 @@ export const people: Importer<Fields> = {
     employeeNo: {
       ...COLUMNS.employeeNo,
       also: ['Employee no', 'Employee ID', 'Staff number', 'Staff no', 'Staff ID'],
-      cell: shape.employeeNo.unwrap(),
+      cell: unroundedText.nullable().pipe(shape.employeeNo.unwrap()),
     },
     managerEmail: {
       ...COLUMNS.managerEmail,
@@ -96,7 +105,7 @@ export const people: Importer<Fields> = {
     bankLast4: { ...COLUMNS.bankLast4, also: ['Bank last 4 digits', 'Bank account'], cell: bankDigits },
     active: { ...COLUMNS.active, also: ['Account enabled'], cell: yesOrNo },
     blocked: { heading: 'Block credential', cell: yesOrNo },
-    objectId: { heading: 'Object ID', also: ['ID'], cell: z.string().toLowerCase() },
+    objectId: { heading: 'Object ID', also: ['ID'], cell: entraObjectId },
     userType: { heading: 'User type', cell: z.string().toLowerCase() },
   },
   needs: [['email']],
@@ -111,7 +120,7 @@ export const people: Importer<Fields> = {
     const verdicts = paired(wishes, plan).map(([{ line, refusals }, planned]) => ({
       ...verdictOn(line, planned),
       subject: planned.after.displayName,
-      refusals: [...planned.refusals, ...refusals],
+      refusals: [...planned.refusals, ...refusals, ...checkLeadingZeros(planned)],
       warning: warningAbout(planned, line),
     }));
     return {
@@ -119,7 +128,10 @@ export const people: Importer<Fields> = {
         ...verdicts,
         ...lines.filter(isGuest).map((line) => leftOut(line, 'A guest account, which cannot sign in')),
       ],
-      warnings: warningsAbout(plan.slice(0, wishes.length), plan.length - wishes.length),
+      warnings: [
+        ...getSplitNameWarnings(lines),
+        ...warningsAbout(plan.slice(0, wishes.length), plan.length - wishes.length),
+      ],
       save: () => savePeople(call, plan),
     };
   },
@@ -169,6 +181,31 @@ function wishOf(
       refuse('unknown_site', `No site is named ${clipped(name)}. Add or import the site first`, 'siteIds'),
     );
   return { line, patch, refusals };
+}
+
+/** Rejects a change of `employeeNo` from 001 to 1, which results from saving the file in a spreadsheet. */
+function checkLeadingZeros({ before, after }: Planned<Person>): Refusal[] {
+  const storedNumber = before?.employeeNo;
+  if (!storedNumber?.startsWith('0') || storedNumber.replace(/^0+/, '') !== after.employeeNo) return [];
+  const message = `Their number is ${storedNumber}, and a spreadsheet drops leading zeros. ${AS_TEXT}`;
+  return [refuse('bad_cell', message, 'employeeNo')];
+}
+
+/** In a file with the columns Name and Surname, or First name and Name, `displayName` is half of the name. */
+function getSplitNameWarnings(lines: Line<Fields>[]): string[] {
+  const hasGivenNames = lines.some(({ fields }) => fields.givenName);
+  const hasSurnames = lines.some(({ fields }) => fields.surname);
+  if (hasGivenNames === hasSurnames) return [];
+
+  const isSplit = lines.some(({ fields: { displayName, givenName, surname } }) => {
+    const namePart = givenName ?? surname;
+    return displayName && namePart && !displayName.includes(namePart);
+  });
+  return isSplit
+    ? [
+        'Names seem to be split over two columns, and only one is read. Head them “First name” and “Last name”',
+      ]
+    : [];
 }
 
 const isLeaving = ({ before, after }: Planned<Person>): boolean => !!before?.active && !after.active;
