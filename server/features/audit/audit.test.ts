@@ -1,4 +1,4 @@
-import { on, test } from '@lanyard/test/server/administration';
+import { historyOf, on, signInAs, test } from '@lanyard/test/server/administration';
 import { sql } from 'kysely';
 import { expect } from 'vitest';
 
@@ -24,4 +24,10 @@ test('the database lets no entry be changed or removed', async ({ company }) => 
   ]) {
     await expect(statement.execute(company.db)).rejects.toThrow('retained for audit');
   }
+});
+
+test('only the first sign-in logs a work account link', async ({ company, admin, team }) => {
+  await signInAs(company, team.staff);
+  await signInAs(company, team.staff);
+  expect(await historyOf(admin, team.staff)).toEqual([['link', 'Not linked', 'Linked']]);
 });

@@ -4,6 +4,7 @@ import { Refused, type Refusal } from '@lanyard/core/rules/refusal';
 import { checkCodeExpiry, CODE_TRIES, LOCKOUT_MS, wrongCode } from '@lanyard/core/rules/sign-in';
 import { instantAt, inTransaction, type Call } from '../../platform/call';
 import { openSession, renewSession, USER_COLUMNS } from '../../platform/sessions';
+import { audit } from '../audit/log';
 import { CHALLENGE_ENDED, hashCode, loadChallenge, lockForCode, type StoredChallenge } from './challenges';
 
 interface Admission {
@@ -31,7 +32,18 @@ async function tryCode(call: Call, challengeId: string, code: string): Promise<A
   if (expiryRefusal) return expiryRefusal;
 
   const isRight = timingSafeEqual(challenge.codeHash, hashCode(call, challengeId, code));
-  return isRight ? admit(call, challenge) : countWrongCode(call, user.id, user.wrongCodes + 1);
+  if (!isRight) return countWrongCode(call, user.id, user.wrongCodes + 1);
+
+  const admission = await admit(call, challenge);
+  if (challenge.authSubject && !user.authSubject) await auditAccountLink(call, admission.user);
+  return admission;
+}
+
+/** Records the link that the first sign-in creates, with `user` as the actor. */
+function auditAccountLink(call: Call, user: User): Promise<void> {
+  return audit({ ...call, user }, [
+    { subjectId: user.id, subject: user.displayName, field: 'link', was: 'Not linked', became: 'Linked' },
+  ]);
 }
 
 async function countWrongCode(
