@@ -1,22 +1,15 @@
-import { execFile } from 'node:child_process';
-import { promisify } from 'node:util';
 import { scratchDatabase } from '@lanyard/dev/server/databases';
 import { signInAs, test } from '@lanyard/test/server/administration';
 import { clientFor } from '@lanyard/test/server/client';
+import { runCreateAdmin } from '@lanyard/test/server/commands';
 import { expect, onTestFinished } from 'vitest';
 
 const FIRST = ['--email', 'First@Example.com', '--name', 'First Admin', '--phone', '+1 201 555 0101'];
 
-function createAdmin(DATABASE_URL, options) {
-  return promisify(execFile)('npm', ['run', '-s', 'create-admin', '--', ...options], {
-    env: { ...process.env, DATABASE_URL },
-  });
-}
-
 test('the first administrator is made in an empty database', async () => {
   const empty = await scratchDatabase();
   onTestFinished(empty.drop);
-  const { stdout } = await createAdmin(empty.url, FIRST);
+  const { stdout } = await runCreateAdmin(empty.url, FIRST);
   expect(stdout).toContain('Sign in as first@example.com; the code goes to +12015550101');
 });
 
@@ -30,7 +23,7 @@ test('it lets back in someone who is locked out, deactivated, wrongly linked and
     authSubject: 'another account',
     lockedUntil: '2099-01-01T00:00:00Z',
   });
-  await createAdmin(company.databaseUrl, FIRST);
+  await runCreateAdmin(company.databaseUrl, FIRST);
 
   const { user, token } = await signInAs(company, { email, phone: '+12015550101' });
   expect(user).toMatchObject({ id, roles: ['staff', 'finance', 'admin'] });
@@ -41,7 +34,7 @@ test('it lets back in someone who is locked out, deactivated, wrongly linked and
 });
 
 test('every wrong option is named before the database is touched', async () => {
-  await expect(createAdmin('', ['--email', 'first', '--phone', '555'])).rejects.toMatchObject({
+  await expect(runCreateAdmin('', ['--email', 'first', '--phone', '555'])).rejects.toMatchObject({
     code: 1,
     stderr: expect.stringMatching(/^--name: .*\n--email: .*\n--phone: .*\nUsage/),
   });

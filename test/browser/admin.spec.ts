@@ -2,6 +2,7 @@ import type { Person } from '../server/company';
 import { addLead } from '../server/leads';
 import { submitClaim } from '../server/steps';
 import { expect, test as base } from './fixtures';
+import { signInThroughScreens } from './flows';
 import type { Phone } from './phone';
 
 const test = base.extend<{ admin: Person }>({
@@ -192,15 +193,8 @@ test.describe('a new company', () => {
 
   test('is taken to its first approved leave by the screens alone', async ({ company, admin, phoneOf }) => {
     test.slow();
-    async function signIn(person) {
-      const phone = await phoneOf(null);
-      await phone.passWorkAccount(person);
-      await phone.sees(`•••• ${person.phone.slice(-4)}`);
-      await phone.type('Code', company.lastCode(person));
-      return phone;
-    }
-
-    const desk = await signIn(admin);
+    const desk = await phoneOf(null);
+    await signInThroughScreens(desk, company, admin);
     await desk.tap('Admin settings');
     await desk.tap(/^People/);
     await desk.tap('New person');
@@ -225,7 +219,8 @@ test.describe('a new company', () => {
     await desk.tap('Save');
     await expect(desk.control('Set for everyone')).toBeVisible();
 
-    const starter = await signIn({ displayName: 'New Starter', phone: '+12015550101' });
+    const starter = await phoneOf(null);
+    await signInThroughScreens(starter, company, { displayName: 'New Starter', phone: '+12015550101' });
     await starter.tap('Leave');
     await starter.tap('Request leave');
     await starter.type('Start date', '2027-02-08');

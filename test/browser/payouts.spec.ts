@@ -1,15 +1,7 @@
-import { readFile } from 'node:fs/promises';
-import { rowsOf } from '../server/csv';
 import { approvedMedical, waitingWithdrawal } from '../server/payout-steps';
 import { fundWallet } from '../server/steps';
 import { expect, test } from './fixtures';
-
-async function saved(phone, button) {
-  const saving = phone.page.waitForEvent('download');
-  await phone.tap(button);
-  const file = await saving;
-  return { name: file.suggestedFilename(), rows: rowsOf(await readFile(await file.path())) };
-}
+import { downloadCsv } from './flows';
 
 test('finance ticks payouts into a run, exports it, takes one out and marks the rest paid', async ({
   team,
@@ -22,7 +14,7 @@ test('finance ticks payouts into a run, exports it, takes one out and marks the 
   for (const amount of [/10\.10/, /20\.20/, /300\.00/]) await phone.tap(amount, 'checkbox');
   await phone.tap('Start a run of SGD 330.30');
 
-  const { name, rows } = await saved(phone, 'Export');
+  const { name, rows } = await downloadCsv(phone, 'Export');
   expect(name).toBe('payment-run-1.csv');
   expect(rows.map((row) => row.Amount)).toEqual(['10.10', '20.20', '300.00']);
   await phone.sees('Exported by Finance Officer');
@@ -76,14 +68,14 @@ test('a leaver’s last cents go into a run, and wait again when it is cancelled
 test('an export covers the chosen days, and one that fails says why', async ({ company, team, phoneOf }) => {
   await fundWallet(team, '120');
   const phone = await phoneOf(team.finance, '/exports');
-  expect(await saved(phone, 'Export wallets')).toEqual({
+  expect(await downloadCsv(phone, 'Export wallets')).toEqual({
     name: 'wallets-2027-01-01-to-2027-01-31.csv',
     rows: [],
   });
   await phone.type('From', '2027-02-01');
   await phone.sees('Choose 1 Feb 2027 or later');
   await phone.tap('This month', 'radio');
-  expect((await saved(phone, 'Export wallets')).rows).toMatchObject([{ Closing: '120.00' }]);
+  expect((await downloadCsv(phone, 'Export wallets')).rows).toMatchObject([{ Closing: '120.00' }]);
 
   await phone.page.route('**/api/exports/claims*', (route) => route.abort());
   await phone.tap('Export claims');

@@ -22,6 +22,8 @@ export interface CompanyOptions {
   timeZone?: string;
   /** Leaves the limits at zero, as a new company has them. */
   isNew?: boolean;
+  /** The database to copy, by default the migrated one. `template0` gives a database with no tables. */
+  templateDatabase?: string;
   browserBuildFolder?: string;
 }
 
@@ -30,9 +32,10 @@ export async function startCompany({
   now,
   timeZone = 'Asia/Singapore',
   isNew,
+  templateDatabase = process.env.TEMPLATE_DATABASE,
   browserBuildFolder,
 }: CompanyOptions = {}) {
-  const database = await scratchDatabase(process.env.TEMPLATE_DATABASE);
+  const database = await scratchDatabase(templateDatabase);
   const db = openDatabase(database.url, timeZone);
   const mediaDir = await mkdtemp(join(tmpdir(), 'lanyard-media-'));
   const { inbox, provider, senders } = await startStandIns(db);
