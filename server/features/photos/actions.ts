@@ -34,9 +34,15 @@ export async function storePhoto(
     media.save(fileOf(storageKey, 'full'), full),
     media.save(fileOf(storageKey, 'thumb'), thumb),
   ]);
-  return commit(({ db }) =>
+  const photo = await commit(({ db }) =>
     one(insertPhoto(db, { id, ownerId: user.id, storageKey, width, height, hash, takenAt: now })),
   );
+  // A repeated Idempotency-Key returns the first upload's record, so no record references the new files.
+  if (photo.id !== id) {
+    await media.remove(fileOf(storageKey, 'full'));
+    await media.remove(fileOf(storageKey, 'thumb'));
+  }
+  return photo;
 }
 
 const selectPhoto = prepare((db, { id }: Slots<{ id: string }>) =>

@@ -1,3 +1,4 @@
+import { readdir } from 'node:fs/promises';
 import { test } from '@lanyard/test/server/fixtures';
 import { draftClaim, ON_SITE, uploadPhoto } from '@lanyard/test/server/steps';
 import sharp from 'sharp';
@@ -42,4 +43,18 @@ test('a receipt opens for the manager only while its claim is not a draft', asyn
 
   await team.staff.call('withdrawClaim', { params: { id } });
   expect(await statusFor(team.manager)).toBe(404);
+});
+
+test('an upload repeated with the same Idempotency-Key stores its files once', async ({ company, team }) => {
+  const file = { name: 'receipt.jpg', bytes: await canvas(32, 32).jpeg().toBuffer() };
+  const input = { file, headers: { 'idempotency-key': 'upload-1' } };
+
+  const { storageKey } = await team.staff.call('uploadPhoto', input);
+  await team.staff.call('uploadPhoto', input);
+
+  const paths = await readdir(company.mediaDir, { recursive: true });
+  expect(paths.filter((path) => path.endsWith('.jpg')).sort()).toEqual([
+    `${storageKey}.full.jpg`,
+    `${storageKey}.thumb.jpg`,
+  ]);
 });
