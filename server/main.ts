@@ -58,11 +58,20 @@ const app = await buildApp(services, {
 });
 await app.register(browserBuild, { folder: BROWSER_BUILD, issuer: services.identity.issuer });
 
+// graphile-worker does not await the query that records a job's result, so a lost database connection rejects
+// with no handler and would terminate the process. The job stays locked until `unlock_stale_jobs` releases it.
+process.on('unhandledRejection', (error) =>
+  services.log.error({ err: error }, 'Unhandled promise rejection'),
+);
+
 const worker = await startWorker(services, DATABASE_URL, jobs);
 await app.listen({ host: settings.HOST, port: settings.PORT });
 
-async function drain(): Promise<void> {
+async function shutDownServer(signal: NodeJS.Signals): Promise<void> {
+  services.log.info(`Shutting down on ${signal}`);
+  // `close` waits for a connection that has a request in flight, which would then stay open for 72 s.
+  app.server.keepAliveTimeout = 1;
   await Promise.all([app.close(), worker.stop()]);
   await services.db.destroy();
 }
-process.once('SIGTERM', drain).once('SIGINT', drain);
+process.once('SIGTERM', shutDownServer).once('SIGINT', shutDownServer);

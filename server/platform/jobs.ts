@@ -1,8 +1,12 @@
 import { Logger, run, type Runner, type RunnerOptions, type TaskList } from 'graphile-worker';
 import { sql } from 'kysely';
 import { beginCall, type Call, type Services } from './call';
-import type { Database } from './database/connection';
+import { openPool, type Database } from './database/connection';
 import { prepare, type Slots } from './database/prepare';
+
+const POOL_SIZE = 4;
+/** Ahead of the default priority 0, so a mail backlog does not delay scheduled jobs. */
+const SCHEDULED_JOB_PRIORITY = -1;
 
 interface JobDescription<Payload> {
   name: string;
@@ -38,7 +42,7 @@ export function workerOptions(services: Services, databaseUrl: string, jobs: rea
   });
   return {
     connectionString: databaseUrl,
-    maxPoolSize: 4,
+    maxPoolSize: POOL_SIZE,
     concurrency: 3,
     noHandleSignals: true,
     taskList,
@@ -51,11 +55,19 @@ export async function startWorker(
   databaseUrl: string,
   jobs: readonly Job[],
 ): Promise<Runner> {
-  const scheduled = jobs.filter(({ every }) => every);
+  const scheduledJobs = jobs.filter(({ every }) => every);
   const runner = await run({
     ...workerOptions(services, databaseUrl, jobs),
-    crontab: scheduled.map(({ name, every }) => `${every} ${name} ?max=1&jobKey=${name}`).join('\n'),
+    // On `stop`, graphile-worker ends a pool of its own before the last job's completion is stored, so that job
+    // would run again. This pool stays open, and lets the process exit once it is idle.
+    connectionString: undefined,
+    pgPool: openPool(databaseUrl, { max: POOL_SIZE, allowExitOnIdle: true }),
+    crontab: scheduledJobs
+      .map(({ name, every }) => `${every} ${name} ?max=1&jobKey=${name}&priority=${SCHEDULED_JOB_PRIORITY}`)
+      .join('\n'),
   });
-  for (const { name } of scheduled) await runner.addJob(name, {}, { jobKey: name, maxAttempts: 1 });
+  for (const { name } of scheduledJobs) {
+    await runner.addJob(name, {}, { jobKey: name, maxAttempts: 1, priority: SCHEDULED_JOB_PRIORITY });
+  }
   return runner;
 }
