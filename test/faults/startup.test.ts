@@ -48,6 +48,14 @@ test('a missing database stops the server, which names DATABASE_URL', async ({ c
   expect(result).toEqual({ exitCode: 1, settingNames: ['DATABASE_URL'] });
 });
 
+test('a port that is in use stops the server', async ({ company }) => {
+  const server = spawnServer({ ...buildSettings(company), PORT: new URL(company.url).port });
+  onTestFinished(() => server.stop());
+
+  expect(await server.waitForExit()).toBe(1);
+  expect(server.getOutput()).toContain('EADDRINUSE');
+});
+
 test('two servers migrate one empty database concurrently', async ({ company }) => {
   const database = await scratchDatabase();
   onTestFinished(database.drop);
