@@ -1,5 +1,5 @@
 import type { Fact } from '../api/request-base';
-import type { RequestRow } from '../api/requests';
+import type { ApprovalAction, RequestRow } from '../api/requests';
 import type { Day } from './calendar';
 import { kindOf, type AnyRequest } from './kinds';
 import { NOT_FOUND, refuse, stateChanged, type Refusal } from './refusal';
@@ -32,6 +32,12 @@ export function asSeenBy(request: AnyRequest, standing: Standing): AnyRequest | 
   const sight = sightOf(request, standing);
   if (sight === 'concealed') return kindOf(request).conceal?.(request) ?? null;
   return sight === 'full' ? request : null;
+}
+
+/** A decision's comment may quote confidential text, so `concealed` sight keeps only payment references. */
+export function redactTimeline(timeline: ApprovalAction[], sight: Sight): ApprovalAction[] {
+  if (sight === 'full') return timeline;
+  return timeline.map((entry) => (entry.action === 'pay' ? entry : { ...entry, comment: null }));
 }
 
 const CHANGED_SINCE_SEEN = stateChanged('This request has changed since you opened it. Look at it again');

@@ -1,5 +1,5 @@
 import type { RequestDetail, Target } from '@lanyard/core/api/requests';
-import { actionsOpenTo, asSeenBy } from '@lanyard/core/rules/approval';
+import { actionsOpenTo, asSeenBy, redactTimeline, sightOf } from '@lanyard/core/rules/approval';
 import { kindOf, type AnyRequest } from '@lanyard/core/rules/kinds';
 import { found } from '@lanyard/core/rules/refusal';
 import type { StaffCall } from '../../platform/call';
@@ -28,7 +28,7 @@ export async function requestDetail(call: StaffCall, target: Target): Promise<Re
     ...(await one(selectRequester(call.db, { userId: request.userId }))),
     waitingFor: await waitingFor(call, request),
     actions,
-    timeline: await timelineOf(call.db, request),
+    timeline: redactTimeline(await timelineOf(call.db, request), sightOf(request, standing)),
     evidence: actions.includes('reject') ? await evidenceOn(call, request) : null,
   };
 }
