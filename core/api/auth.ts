@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { CODE_LENGTH } from '../rules/sign-in';
-import { flag, id, instant, nothing } from './fields';
+import { boundedString, flag, id, instant, nothing } from './fields';
 import { user } from './home';
 import { defineRoutes } from './route';
 
@@ -24,8 +24,7 @@ export type Challenge = z.output<typeof challenge>;
 
 const CODE_SHAPE = `Enter the ${CODE_LENGTH} digits from the text message`;
 
-export const smsCode = z
-  .string(CODE_SHAPE)
+export const smsCode = boundedString(100, CODE_SHAPE)
   .overwrite((typed) => typed.normalize('NFKC').replace(/[\s-]/g, ''))
   .regex(new RegExp(`^\\d{${CODE_LENGTH}}$`), CODE_SHAPE);
 

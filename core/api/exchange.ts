@@ -25,13 +25,16 @@ export function httpStatusOf({ code }: Refusal): number {
   return HTTP_STATUSES[code] ?? 422;
 }
 
+/** Replaces zod's own wording where a schema gives no message, as for a body that is not an object. */
+const DEFAULT_MESSAGE = 'This request is not complete';
+
 type Parts = Partial<Record<(typeof INPUT_PARTS)[number], unknown>>;
 
 /** Passes each part of a request through the route's schema for it. */
 export function readInput(route: Route, raw: Parts): Parts {
   const input: Parts = {};
   for (const part of INPUT_PARTS) {
-    const result = route[part]?.safeParse(raw[part] ?? {});
+    const result = route[part]?.safeParse(raw[part] ?? {}, { error: () => DEFAULT_MESSAGE });
     if (result?.error) throw new Refused(part === 'params' ? NOT_FOUND : malformed(result.error));
     if (result) input[part] = result.data;
   }
@@ -45,5 +48,5 @@ function malformed({ issues }: z.ZodError): Refusal {
   for (const { path, message } of issues.slice(0, MOST_FAULTS_NAMED)) {
     if (path.length > 0) fields[String(path[0])] ??= message;
   }
-  return { code: 'malformed', message: issues[0]?.message ?? 'This request is not complete', fields };
+  return { code: 'malformed', message: issues[0]?.message ?? DEFAULT_MESSAGE, fields };
 }

@@ -17,9 +17,15 @@ const inYears = (iso: string): boolean => iso >= String(YEARS.first) && iso < St
 
 export const day = z.iso.date({ error: 'Choose a real date', abort: true }).refine(inYears, OUTSIDE_YEARS);
 export const clockTime = z.iso.time({ precision: -1, error: 'Choose a time, such as 18:30' });
+
+/** Allows nanoseconds and an offset. PostgreSQL rejects a timestamp with a very long fraction. */
+const MAX_INSTANT_LENGTH = 35;
+
 export const instant = z.iso
   .datetime({ offset: true, error: 'Choose a date and time', abort: true })
-  .refine(inYears, OUTSIDE_YEARS)
+  .max(MAX_INSTANT_LENGTH, { error: 'Choose a date and time', abort: true })
+  // The year is checked in UTC, so that an accepted instant stays valid when returned with another offset.
+  .refine((iso) => inYears(new Date(iso).toISOString()), OUTSIDE_YEARS)
   .refine((iso) => !/[+-](1[5-9]|2\d):\d\d$/.test(iso), 'No time zone has this offset');
 
 export const flag = z.boolean('Choose yes or no');
@@ -27,8 +33,13 @@ export const flag = z.boolean('Choose yes or no');
 /** An amount in an answer. */
 export const money = z.string().regex(/^-?\d+\.\d\d$/);
 
+/** A string whose later checks are skipped past `maxLength`. Unicode normalization can take quadratic time. */
+export function boundedString(maxLength: number, message: string): z.ZodString {
+  return z.string(message).max(maxLength, { error: message, abort: true });
+}
+
 /** An amount as it is typed. */
-export const typedMoney = z.string('Enter an amount').transform((typed, context) => {
+export const typedMoney = boundedString(100, 'Enter an amount').transform((typed, context) => {
   const read = readAmount(typed);
   if ('amount' in read) return read.amount;
   context.addIssue(read.problem);
@@ -40,7 +51,7 @@ export function text(most: number, whenMissing = 'Enter some text'): z.ZodString
   return z
     .string(whenMissing)
     .trim()
-    .max(most, `Use at most ${most} characters`)
+    .max(most, { error: `Use at most ${most} characters`, abort: true })
     .refine((value) => !/[\0\ud800-\udfff]/u.test(value), 'This holds a character that cannot be stored');
 }
 
@@ -60,6 +71,13 @@ export function orBlank<Output>(field: z.ZodType<Output, string>): z.ZodType<Out
     .nullable()
     .transform((value) => value?.trim() || null)
     .pipe(field.nullable());
+}
+
+const MAX_LIST_LENGTH = 20_000;
+
+/** An array for a field with no limit of its own. Without one, zod builds an issue for every invalid item. */
+export function boundedList<Item extends z.ZodType>(item: Item, message: string): z.ZodArray<Item> {
+  return z.array(item, message).max(MAX_LIST_LENGTH, `Choose at most ${MAX_LIST_LENGTH} at once`);
 }
 
 export const photoIds = z

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { byId, day, flag, id, line, nothing, text, year, YEARS } from './fields';
+import { boundedList, byId, day, flag, id, line, nothing, text, year, YEARS } from './fields';
 import { holiday, leaveBalance, yearInQuery } from './leave';
 import { page, pageQuery, shortListQuery } from './paging';
 import { ADMIN, defineRoutes } from './route';
@@ -36,7 +36,7 @@ const grant = z.object({
   leaveTypeId: id,
   year,
   entitledDays: dayCount,
-  userIds: z.array(id, 'Choose people from the list').min(1, 'Choose at least one person').optional(),
+  userIds: boundedList(id, 'Choose people from the list').min(1, 'Choose at least one person').optional(),
 });
 export type Grant = z.output<typeof grant>;
 

@@ -1,6 +1,19 @@
 import { z } from 'zod';
 import { NEEDS, ROLES } from '../rules/people';
-import { byId, day, flag, id, instant, line, money, nothing, orBlank, requiredText, text } from './fields';
+import {
+  boundedList,
+  byId,
+  day,
+  flag,
+  id,
+  instant,
+  line,
+  money,
+  nothing,
+  orBlank,
+  requiredText,
+  text,
+} from './fields';
 import { user } from './home';
 import { page, pageQuery } from './paging';
 import { ADMIN, defineRoutes } from './route';
@@ -33,11 +46,11 @@ export const personFields = z.object({
   email: z.string(NO_EMAIL).trim().toLowerCase().max(254, NO_EMAIL).pipe(z.email(NO_EMAIL)),
   /** As it is typed. The server reads it, since the numbering plans are too large to ship in the app. */
   phone: orBlank(requiredText(40, 'Enter a phone number')).optional(),
-  roles: z.array(z.enum(ROLES, NO_ROLE), NO_ROLE).optional(),
+  roles: boundedList(z.enum(ROLES, NO_ROLE), NO_ROLE).optional(),
   managerId: id.nullish(),
   bankLast4: orBlank(z.string().regex(/^\d{4}$/, 'Enter the last 4 digits of the account')).optional(),
   employeeNo: orBlank(line(40, 'Enter an employee number')).optional(),
-  siteIds: z.array(id, 'Choose sites from the list').optional(),
+  siteIds: boundedList(id, 'Choose sites from the list').optional(),
   active: flag.optional(),
 });
 export type PersonFields = z.output<typeof personFields>;

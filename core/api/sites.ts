@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { RADIUS_M } from '../rules/geofence';
 import { site } from './attendance';
-import { byId, flag, id, latitude, line, longitude } from './fields';
+import { boundedList, byId, flag, id, latitude, line, longitude } from './fields';
 import { page } from './paging';
 import { namedPerson, searchQuery } from './people';
 import { ADMIN, defineRoutes } from './route';
@@ -28,7 +28,9 @@ export const siteFields = z.object({
 });
 export type SiteFields = z.output<typeof siteFields>;
 
-const siteAndPeople = siteFields.extend({ userIds: z.array(id, 'Choose people from the list').optional() });
+const siteAndPeople = siteFields.extend({
+  userIds: boundedList(id, 'Choose people from the list').optional(),
+});
 
 export const siteRoutes = defineRoutes({
   listSites: {

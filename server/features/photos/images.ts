@@ -5,7 +5,8 @@ import sharp from 'sharp';
 
 const STORED_PIXELS = 4_000_000;
 const THUMB_SIDE = 320;
-const FORMATS = ['jpeg', 'png', 'webp'];
+/** The first bytes of a JPEG, PNG and WebP file, in hex. */
+const FILE_SIGNATURES = [/^ffd8ff/, /^89504e470d0a1a0a/, /^52494646.{8}57454250/];
 
 const NOT_A_PHOTO = refuse('unsupported_type', 'This file is not a whole JPEG, PNG or WebP image', 'file');
 const TOO_MANY_PIXELS = refuse(
@@ -19,11 +20,17 @@ sharp.cache(false);
 
 export type Image = Record<PhotoSize, Buffer> & { width: number; height: number };
 
+function hasSupportedSignature(bytes: Buffer): boolean {
+  const header = bytes.toString('hex', 0, 12);
+  return FILE_SIGNATURES.some((signature) => signature.test(header));
+}
+
 /** Decodes and writes the image again, which stands it upright and drops its tags, GPS among them. */
 export async function toStoredImage(bytes: Buffer): Promise<Image> {
+  // sharp parses a whole SVG just to report its format, and a small compressed one can take gigabytes.
+  if (!hasSupportedSignature(bytes)) throw new Refused(NOT_A_PHOTO);
   try {
-    const { format, autoOrient: upright } = await sharp(bytes, { limitInputPixels: false }).metadata();
-    if (!FORMATS.includes(format)) throw new Refused(NOT_A_PHOTO);
+    const { autoOrient: upright } = await sharp(bytes, { limitInputPixels: false }).metadata();
     if (upright.width * upright.height > PHOTO_MAX_PIXELS) throw new Refused(TOO_MANY_PIXELS);
 
     const size = fitToArea(upright, STORED_PIXELS);

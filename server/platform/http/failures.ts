@@ -2,12 +2,13 @@ import { httpStatusOf } from '@lanyard/core/api/exchange';
 import { refuse, Refused, type Refusal } from '@lanyard/core/rules/refusal';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 
+export const JSON_REQUIRED = refuse('unsupported_type', 'Send this request as JSON');
 const UNREADABLE = refuse('malformed', 'This request could not be read');
 const SERVER_ERROR = refuse('server_error', 'Something went wrong on our side. Try again shortly');
 
 const FASTIFY_REFUSALS: Record<number, Refusal> = {
   413: refuse('too_large', 'This request is too large'),
-  415: refuse('unsupported_type', 'Send this request as JSON'),
+  415: JSON_REQUIRED,
   429: refuse('too_many', 'Too many requests. Wait a minute and try again'),
 };
 

@@ -1,9 +1,11 @@
 import { routes, type RouteName, type Routes } from '@lanyard/core/api';
 import { readInput } from '@lanyard/core/api/exchange';
 import type { Route } from '@lanyard/core/api/route';
+import { Refused } from '@lanyard/core/rules/refusal';
 import type { FastifyInstance } from 'fastify';
 import { beginCall, type Call, type Services } from '../call';
 import { admit } from './credentials';
+import { JSON_REQUIRED } from './failures';
 import { readUpload, sendDownload } from './files';
 import type { Download, Handlers, OpenCall, UploadCall } from './handlers';
 import { commitOnce } from './idempotency';
@@ -36,6 +38,8 @@ export function mountRoutes(api: FastifyInstance, services: Services, handlers: 
 
 async function serve(route: Route, handler: Handler, open: OpenCall): Promise<unknown> {
   const { request } = open.reply;
+  // A multipart request has no `body`, so a JSON route would run with all its defaults.
+  if (route.body && request.isMultipart()) throw new Refused(JSON_REQUIRED);
   if (route.access === 'anyone') return handler(open, readInput(route, request));
 
   const call = await admit(open, route.access);
