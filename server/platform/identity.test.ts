@@ -16,34 +16,39 @@ async function startKeyEndpoint() {
   onTestFinished(() => server.close().closeAllConnections());
   const identity = entraIdentity({ authority, tenantId: 'tenant', clientId: 'app' });
 
-  async function tokenByNewKey() {
-    const { publicKey, privateKey } = await generateKeyPair('RS256');
+  async function signWithNewKey(alg = 'RS256') {
+    const { publicKey, privateKey } = await generateKeyPair(alg);
     const kid = crypto.randomUUID();
     endpoint.keys = [{ ...(await exportJWK(publicKey)), kid }];
     return new SignJWT({ iss: identity.issuer, aud: 'app', tid: 'tenant', oid: 'object', nonce: 'nonce' })
       .setExpirationTime('1h')
-      .setProtectedHeader({ alg: 'RS256', kid })
+      .setProtectedHeader({ alg, kid })
       .sign(privateKey);
   }
-  return { endpoint, identity, tokenByNewKey };
+  return { endpoint, identity, signWithNewKey };
 }
 
 test('after a key rollover the new key passes and the old one does not', async () => {
-  const { identity, tokenByNewKey } = await startKeyEndpoint();
-  const before = await tokenByNewKey();
+  const { identity, signWithNewKey } = await startKeyEndpoint();
+  const before = await signWithNewKey();
   await identity.verify(before);
 
   vi.setSystemTime(Date.now() + 60_000);
   onTestFinished(() => vi.useRealTimers());
-  expect((await identity.verify(await tokenByNewKey())).subject).toBe('tenant/object');
+  expect((await identity.verify(await signWithNewKey())).subject).toBe('tenant/object');
   await expect(identity.verify(before)).rejects.toThrow('could not be confirmed');
+});
+
+test.each(['RS512', 'PS256'])('a token signed with %s by a published key is refused', async (alg) => {
+  const { identity, signWithNewKey } = await startKeyEndpoint();
+  await expect(identity.verify(await signWithNewKey(alg))).rejects.toThrow('could not be confirmed');
 });
 
 test.each(['down', 'hanging'])(
   'a key endpoint that is %s is named as the cause, and sign-in then recovers',
   async (state) => {
-    const { endpoint, identity, tokenByNewKey } = await startKeyEndpoint();
-    const token = await tokenByNewKey();
+    const { endpoint, identity, signWithNewKey } = await startKeyEndpoint();
+    const token = await signWithNewKey();
     endpoint.state = state;
     await expect(identity.verify(token)).rejects.toThrow('Microsoft sign-in cannot be reached');
     endpoint.state = 'up';

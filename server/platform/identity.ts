@@ -40,7 +40,8 @@ export function entraIdentity({ authority, tenantId, clientId }: EntraSettings):
   const claims = z.object({
     tid: z.literal(tenantId),
     oid: z.string().min(1),
-    nonce: z.string(),
+    // The provider signs whichever nonce the client sends, including one that PostgreSQL cannot store.
+    nonce: z.string().regex(/^[\w-]+$/),
     preferred_username: z.string().optional(),
     idp: z.string().optional(),
   });

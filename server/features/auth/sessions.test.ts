@@ -61,3 +61,10 @@ test('a cookie writes only from the app’s own origin', async ({ company }) => 
     await Promise.all([{ origin: url }, { origin: 'https://other.example.com' }, {}].map(statusFrom)),
   ).toEqual([200, 403, 403]);
 });
+
+test('the limit of 300 uploads a minute is counted per session, not per address', async ({ team }) => {
+  const remainingCounts = [];
+  for (const user of [team.staff, team.staff, team.manager])
+    remainingCounts.push((await user.send('uploadPhoto')).headers.get('x-ratelimit-remaining'));
+  expect(remainingCounts).toEqual(['299', '298', '299']);
+});

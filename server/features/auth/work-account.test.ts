@@ -44,6 +44,28 @@ test('only RS256 by the provider’s key passes, and only once', async ({ compan
   expect(await statusesOf([body.idToken, body.idToken].map(send))).toEqual([200, 401]);
 });
 
+test('an ID token that has been used does not pass under a new attempt', async ({ company }) => {
+  const { body } = await workAccountProof(company, (await company.hire()).email);
+  await company.stranger.call('proveWorkAccount', { body });
+  const { attemptId } = await company.stranger.call('startAttempt');
+  const refusal = await company.stranger.refusal('proveWorkAccount', { body: { ...body, attemptId } });
+  expect(refusal.code).toBe('sign_in_failed');
+});
+
+test('an attempt expires after 30 minutes', async ({ company }) => {
+  const { email } = await company.hire();
+  const [first, second] = [await workAccountProof(company, email), await workAccountProof(company, email)];
+  company.wait(30 * 60_000 - 1);
+  expect((await company.stranger.send('proveWorkAccount', first)).status).toBe(200);
+  company.wait(1);
+  expect((await company.stranger.send('proveWorkAccount', second)).status).toBe(401);
+});
+
+test('a signed ID token whose nonce holds NUL is refused', async ({ company }) => {
+  const { email } = await company.hire();
+  expect((await refusalOf(company, email, { nonce: 'a\0b' })).code).toBe('sign_in_failed');
+});
+
 test('a user is matched once by name, whatever its case, and from then on by object id', async ({
   company,
 }) => {
@@ -98,4 +120,15 @@ test('one address is stopped at the limit on sign-in steps', async ({ company })
   for (let round = 0; round < 100 && !statuses.includes(429); round++)
     statuses = await statusesOf(Array.from({ length: 50 }, send));
   expect(statuses).toContain(429);
+});
+
+test('X-Forwarded-For does not reset the limit unless a trusted proxy sends it', async ({ company }) => {
+  const remainingCounts = [];
+  for (const address of ['192.0.2.1', '192.0.2.2']) {
+    const { headers } = await company.stranger.send('startAttempt', {
+      headers: { 'x-forwarded-for': address },
+    });
+    remainingCounts.push(headers.get('x-ratelimit-remaining'));
+  }
+  expect(remainingCounts).toEqual(['999', '998']);
 });
