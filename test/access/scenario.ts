@@ -3,14 +3,7 @@ import sharp from 'sharp';
 import { workSite } from '../server/attendance-steps';
 import { startCompany, type TestCompany } from '../server/company';
 import { addLead, addMeeting } from '../server/leads';
-import {
-  about,
-  draftClaim,
-  startSignIn,
-  submitClaim,
-  uploadPhoto,
-  workAccountProof,
-} from '../server/steps';
+import { about, draftClaim, startSignIn, submitClaim, uploadPhoto, workAccountProof } from '../server/steps';
 import { createSnapshot } from './snapshot';
 
 export const TODAY = '2027-02-01';
