@@ -24,11 +24,11 @@ test('acceptance 7: Monday to Friday is 5 days and goes pending, and the next Mo
 
   await phone.tap('Request leave');
   await phone.type('Start date', '2027-02-15');
-  await phone.type('Reason', 'One more day');
+  await phone.type('Reason (optional)', 'One more day');
   await phone.sees('1 day short');
   await phone.tap('Submit');
   await phone.sees('Insufficient balance: you have 0 days of Annual leave left in 2027');
-  await expect(phone.field('Reason')).toHaveValue('One more day');
+  await expect(phone.field('Reason (optional)')).toHaveValue('One more day');
   expect(await leaveOf(team.staff)).toMatchObject([{ days: 5, status: 'pending' }]);
 });
 
@@ -133,9 +133,9 @@ test('an administrator adds a type, and sets its days for everyone and for one p
 }) => {
   const phone = await phoneOf(office.admin, '/admin');
   await phone.tap(/Leave types/);
-  await phone.tap('Add leave type');
+  await phone.tap('New leave type');
   await phone.type('Name', 'Study');
-  await phone.tap('Save');
+  await phone.tap('Add leave type');
   await expect(phone.control(/Study.*Paid/)).toBeVisible();
   await phone.tap('Back');
 
@@ -171,10 +171,10 @@ test('an administrator adds and removes a holiday, which staff see meanwhile', a
 }) => {
   const desk = await phoneOf(office.admin, '/admin/holidays');
   await desk.sees('No holidays in 2027');
-  await desk.tap('Add holiday');
+  await desk.tap('New holiday');
   await desk.type('Name', 'Founding Day');
   await desk.type('Date', '2028-02-09');
-  await desk.tap('Save');
+  await desk.tap('Add holiday');
   await desk.sees('Wednesday');
 
   const phone = await phoneOf(team.staff, '/leave');

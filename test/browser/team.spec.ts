@@ -53,11 +53,11 @@ test('a manager sees what is doubtful in a report’s attendance, and accepts a 
   const phone = await phoneOf(team.manager, '/team');
   await phone.tap(/Site Worker/);
   await expect(phone.control(/09:00 – 12:00.*From a browser.*Ended off site/i)).toBeVisible();
-  await expect(phone.control(/08:00 – 17:00.*Mocked GPS/i)).toBeVisible();
+  await expect(phone.control(/08:00 – 17:00.*Simulated location/i)).toBeVisible();
 
   await phone.tap('Back');
   await phone.tap(/To review/, 'tab');
-  await phone.tap(/Site Worker.*Mocked GPS/i);
+  await phone.tap(/Site Worker.*Simulated location/i);
   await phone.tap('Accept 9 h');
   await phone.sees('Nothing to review');
 });

@@ -168,7 +168,7 @@ export const STAFF_SCREENS: ScreenEntry[] = [
     getPath: ({ leadId, meetingId }) => `/leads/${leadId}/meetings/${meetingId}`,
     readyText: 'Delete meeting',
     dialogs: [
-      { openButton: 'Delete meeting', readyText: 'Delete Go through the quote?', closeButton: 'Cancel' },
+      { openButton: 'Delete meeting', readyText: 'Delete “Go through the quote”?', closeButton: 'Cancel' },
     ],
   },
 ];

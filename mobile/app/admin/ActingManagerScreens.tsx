@@ -50,8 +50,9 @@ function TermRow({
       <Row
         leading={<DateBlock day={startDate} />}
         title={actingName}
-        lines={[`For ${managerName}`, sayRange(startDate, endDate)]}
-        trailing={
+        columns={{ 'Acting for': managerName, Dates: sayRange(startDate, endDate) }}
+        narrowLines={[`For ${managerName}`, sayRange(startDate, endDate)]}
+        action={
           <IconButton
             icon="close-circle-outline"
             label={`End for ${actingName}`}

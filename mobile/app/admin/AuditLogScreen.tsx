@@ -3,14 +3,15 @@ import { AUDIT_FIELDS, AUDIT_TOPICS, sayChange, topicOf, type AuditTopic } from 
 import { sayInstant } from '@lanyard/core/rules/wording';
 import { useState, type ReactElement } from 'react';
 import type { ScreenProps } from '@/app/navigation/screens';
-import { ColumnsRow } from '@/components/admin/ColumnsRow';
 import type { Option } from '@/components/common/Chips';
 import { ListPage } from '@/components/common/ListPage';
+import { Row } from '@/components/common/Row';
 import { Tabs } from '@/components/common/Tabs';
 import { Text } from '@/components/common/Text';
 import { Well, type Emblem } from '@/components/common/Well';
 import { SearchBox } from '@/components/form/SearchBox';
 import { useAuditLog } from '@/hooks/administration';
+import { useIsWide } from '@/hooks/layout';
 
 const TOPICS: Option<AuditTopic | undefined>[] = [
   { value: undefined, label: 'All' },
@@ -52,16 +53,16 @@ export function AuditLogScreen({ route }: ScreenProps<'AuditLog'>): ReactElement
 }
 
 function AuditRow({ entry }: { entry: AuditEntry }): ReactElement {
-  const what = AUDIT_FIELDS[entry.field];
-  const who = entry.actorName ?? 'Server operator';
+  const isWide = useIsWide();
+  const fieldName = AUDIT_FIELDS[entry.field];
   return (
-    <ColumnsRow
+    <Row
       leading={<Well {...EMBLEMS[topicOf(entry.field) ?? 'other']} size={40} />}
       title={entry.subject}
-      subtitle={`${sayInstant(entry.at)} · by ${who}`}
-      columns={{ [what]: sayChange(entry) }}
+      lines={[`${sayInstant(entry.at)} · by ${entry.actorName ?? 'Server operator'}`]}
+      columns={{ [fieldName]: sayChange(entry) }}
     >
-      <Text>{`${what}: ${sayChange(entry)}`}</Text>
-    </ColumnsRow>
+      {!isWide && <Text>{`${fieldName}: ${sayChange(entry)}`}</Text>}
+    </Row>
   );
 }

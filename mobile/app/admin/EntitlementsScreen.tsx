@@ -3,6 +3,7 @@ import { daysLeft, sayCarried } from '@lanyard/core/rules/leave';
 import { sayCount } from '@lanyard/core/rules/wording';
 import { useState, type ReactElement } from 'react';
 import { useScreens } from '@/app/navigation/screens';
+import { Avatar } from '@/components/common/Avatar';
 import { Chips, type Option } from '@/components/common/Chips';
 import { Stack } from '@/components/common/Layout';
 import { ListPage } from '@/components/common/ListPage';
@@ -70,11 +71,16 @@ function PersonRow({ balance }: { balance: PersonBalance }): ReactElement {
     balance;
   return (
     <Row
+      leading={<Avatar name={displayName} />}
       title={displayName}
-      lines={[
-        email,
+      lines={[email, sayCarried(balance)]}
+      columns={{
+        Used: sayCount(usedDays, 'day'),
+        Pending: sayCount(pendingDays, 'day'),
+        Left: sayCount(daysLeft(balance), 'day'),
+      }}
+      narrowLines={[
         entitledDays > 0 && `${usedDays} used · ${pendingDays} pending · ${daysLeft(balance)} left`,
-        sayCarried(balance),
       ]}
       figure={grantedDays === null ? undefined : sayCount(grantedDays, 'day')}
       trailing={grantedDays === null && <Pill label="Not set" tone="pending" />}

@@ -31,14 +31,14 @@ export function AdminHolidaysScreen({
       <HolidayList
         year={yearInQuery.safeParse(params?.year).data ?? thisYear}
         onYear={(year) => navigation.setParams({ year: String(year) })}
-        trailing={(holiday) => (
+        renderAction={(holiday) => (
           <IconButton
             icon="trash-outline"
             label={`Remove ${holiday.name}`}
             onPress={() => setUnwanted(holiday)}
           />
         )}
-        create={{ label: 'Add holiday', onPress: () => navigation.navigate('NewHoliday') }}
+        create={{ label: 'New holiday', onPress: () => navigation.navigate('NewHoliday') }}
       >
         <ImportRow kind="holidays" hint="A calendar or a spreadsheet of dates" />
       </HolidayList>
@@ -67,7 +67,7 @@ export function NewHolidayScreen({ navigation }: ScreenProps<'NewHoliday'>): Rea
     if (navigation.isFocused()) navigation.popTo('AdminHolidays', { year: String(yearOf(date)) });
   });
   return (
-    <FormPage form={form} submit={submit} label="Save">
+    <FormPage form={form} submit={submit} label="Add holiday">
       <FormSection title="Holiday">
         <TextField
           control={form.control}

@@ -34,7 +34,7 @@ export function LeaveTypesScreen(): ReactElement {
         title: 'No leave types',
         hint: 'Add each kind of leave that staff can ask for.',
       }}
-      create={{ label: 'Add leave type', onPress: () => screens.navigate('NewLeaveType') }}
+      create={{ label: 'New leave type', onPress: () => screens.navigate('NewLeaveType') }}
     />
   );
 }
@@ -60,7 +60,7 @@ function LeaveTypeForm({ type }: { type?: LeaveType }): ReactElement {
     goBack();
   });
   return (
-    <FormPage form={form} submit={submit} label="Save">
+    <FormPage form={form} submit={submit} label={type ? 'Save' : 'Add leave type'}>
       <FormSection title="Leave type">
         <TextField
           control={form.control}

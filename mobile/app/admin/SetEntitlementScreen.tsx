@@ -55,18 +55,18 @@ function EntitlementForm({ of: { leaveTypeId, name, year }, person }: Props): Re
             message="This replaces the days of every active person, also where they were set one by one."
           />
         )}
-        <FormSection title={`${sayLeaveType(name)} in ${year}`}>
-          <TextField
-            control={form.control}
-            name="entitledDays"
-            label="Days"
-            icon="calendar-outline"
-            inputMode="decimal"
-            hint="Whole or half days. Days carried over come on top"
-            onSubmitEditing={() => submit.run()}
-          />
-        </FormSection>
       </Section>
+      <FormSection title={`${sayLeaveType(name)} in ${year}`}>
+        <TextField
+          control={form.control}
+          name="entitledDays"
+          label="Days"
+          icon="calendar-outline"
+          inputMode="decimal"
+          hint="Whole or half days. Days carried over come on top"
+          onSubmitEditing={() => submit.run()}
+        />
+      </FormSection>
     </FormPage>
   );
 }

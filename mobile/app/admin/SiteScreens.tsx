@@ -3,11 +3,10 @@ import { sayDegrees } from '@lanyard/core/rules/position';
 import { sayDistance } from '@lanyard/core/rules/wording';
 import { useState, type ReactElement } from 'react';
 import { useScreens, type ScreenProps } from '@/app/navigation/screens';
-import { ColumnsRow } from '@/components/admin/ColumnsRow';
 import { ListPage } from '@/components/common/ListPage';
 import { Page } from '@/components/common/Page';
 import { Pill } from '@/components/common/Pill';
-import { Text } from '@/components/common/Text';
+import { Row } from '@/components/common/Row';
 import { Well } from '@/components/common/Well';
 import { SearchBox } from '@/components/form/SearchBox';
 import { sayAudience } from '@/components/sites/audience';
@@ -38,16 +37,15 @@ export function SitesScreen(): ReactElement {
 function SiteRow({ site, onPress }: { site: CompanySite; onPress: () => void }): ReactElement {
   const radius = sayDistance(site.radiusM);
   return (
-    <ColumnsRow
+    <Row
       leading={<Well icon="location" hue={site.active ? 'green' : 'slate'} />}
       title={site.name}
-      subtitle={`${sayDegrees(site.lat)}, ${sayDegrees(site.lng)}`}
+      lines={[`${sayDegrees(site.lat)}, ${sayDegrees(site.lng)}`]}
       columns={{ Radius: radius, 'Who works here': sayAudience(site) }}
+      narrowLines={[`Within ${radius} · ${sayAudience(site)}`]}
       trailing={!site.active && <Pill tone="neutral" label="Closed" />}
       onPress={onPress}
-    >
-      <Text variant="caption" ink="muted">{`Within ${radius} · ${sayAudience(site)}`}</Text>
-    </ColumnsRow>
+    />
   );
 }
 

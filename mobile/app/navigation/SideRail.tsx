@@ -2,36 +2,29 @@ import { CommonActions } from '@react-navigation/native';
 import { Fragment, type ReactElement } from 'react';
 import { Pressable, ScrollView } from 'react-native';
 import { Mark } from '@/components/auth/Mark';
+import { CountBadge, formatBadgeLabel } from '@/components/common/CountBadge';
 import { Icon, type IconName } from '@/components/common/Icon';
 import { Inline } from '@/components/common/Layout';
 import { Text } from '@/components/common/Text';
 import { useHome } from '@/hooks/home';
 import { themed, usePalette } from '@/theme';
 import { RADIUS, TOUCH } from '@/theme/metrics';
-import { tilesFor } from './features';
-import { useScreens } from './screens';
+import { ADMIN_SETTINGS, FEATURE_SCREENS, tilesFor } from './features';
+import { useScreens, type ScreenName } from './screens';
 import { TABS } from './tabs';
 
-/** Stands in for the tab bar in a wide browser, where it has room for Home's tiles too. */
+/** The first segment of a feature screen's path, which a list screen shares with its forms and details. */
+function getRootSegment(screenName?: string): string | undefined {
+  const screen = screenName === 'AdminSettings' ? ADMIN_SETTINGS : FEATURE_SCREENS[screenName as ScreenName];
+  return screen?.path.split('/')[0];
+}
+
+/** Replaces the tab bar in the wide layout, and also lists Home's tiles. `current` is the focused screen. */
 export function SideRail({ current }: { current?: string }): ReactElement {
   const styles = useStyles();
-  const { brand, accent } = usePalette();
+  const { brand } = usePalette();
   const screens = useScreens();
-
-  const link = (name: string, label: string, icon: IconName, go: CommonActions.Action): ReactElement => (
-    <Pressable
-      key={name}
-      role="button"
-      aria-current={name === current && 'page'}
-      onPress={() => screens.dispatch(go)}
-      style={({ pressed }) => [styles.link, (pressed || name === current) && styles.current]}
-    >
-      <Icon name={icon} color={name === current ? accent : undefined} />
-      <Text variant="strong" ink={name === current ? 'accent' : 'text'}>
-        {label}
-      </Text>
-    </Pressable>
-  );
+  const home = useHome();
 
   return (
     <ScrollView role="navigation" aria-label="Main" style={styles.rail} contentContainerStyle={styles.links}>
@@ -39,20 +32,61 @@ export function SideRail({ current }: { current?: string }): ReactElement {
         <Mark size={30} color={brand} />
         <Text variant="title">Lanyard</Text>
       </Inline>
-      {TABS.map(({ name, icon }) =>
-        link(name, name, icon, CommonActions.navigate('Tabs', { screen: name }, { pop: true })),
-      )}
-      {tilesFor(useHome().user).map(({ title, tiles }) => (
+      {TABS.map(({ name, icon }) => (
+        <RailLink
+          key={name}
+          label={name}
+          icon={icon}
+          isCurrent={name === current}
+          onPress={() => screens.navigate('Tabs', { screen: name }, { pop: true })}
+        />
+      ))}
+      {tilesFor(home.user).map(({ title, tiles }) => (
         <Fragment key={title}>
           <Text variant="capitals" ink="muted" style={styles.section}>
             {title}
           </Text>
-          {tiles.map(({ screen, label, emblem }) =>
-            link(screen, label, emblem.icon, CommonActions.navigate(screen, undefined, { pop: true })),
-          )}
+          {tiles.map(({ screen, label, emblem, count }) => (
+            <RailLink
+              key={screen}
+              label={label}
+              icon={emblem.icon}
+              count={count?.(home)}
+              isCurrent={getRootSegment(screen) === getRootSegment(current)}
+              onPress={() => screens.dispatch(CommonActions.navigate(screen, undefined, { pop: true }))}
+            />
+          ))}
         </Fragment>
       ))}
     </ScrollView>
+  );
+}
+
+interface RailLinkProps {
+  label: string;
+  icon: IconName;
+  count?: number;
+  isCurrent: boolean;
+  onPress: () => void;
+}
+
+function RailLink({ label, icon, count = 0, isCurrent, onPress }: RailLinkProps): ReactElement {
+  const styles = useStyles();
+  const { accent } = usePalette();
+  return (
+    <Pressable
+      role="button"
+      aria-label={formatBadgeLabel(label, count)}
+      aria-current={isCurrent && 'page'}
+      onPress={onPress}
+      style={({ pressed }) => [styles.link, (pressed || isCurrent) && styles.current]}
+    >
+      <Icon name={icon} color={isCurrent ? accent : undefined} />
+      <Text variant="strong" ink={isCurrent ? 'accent' : 'text'}>
+        {label}
+      </Text>
+      <CountBadge count={count} style={styles.badge} />
+    </Pressable>
   );
 }
 
@@ -76,5 +110,6 @@ const useStyles = themed(({ border, card, field }) => ({
     paddingHorizontal: 12,
     borderRadius: RADIUS,
   },
+  badge: { marginLeft: 'auto' },
   current: { backgroundColor: field },
 }));

@@ -33,7 +33,8 @@ interface Entrance {
   screen: { [Name in ScreenName]: undefined extends ScreenParams[Name] ? Name : never }[ScreenName];
 }
 
-export const TILE_SECTIONS = ['My work', 'Team', 'Company'] as const;
+/** Role sections come first, so that their counts are visible without scrolling. */
+export const TILE_SECTIONS = ['Team', 'Company', 'My work'] as const;
 export const SETTINGS_GROUPS = [
   'Getting started',
   'People and places',

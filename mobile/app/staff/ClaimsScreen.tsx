@@ -37,13 +37,17 @@ export function ClaimsScreen(): ReactElement {
       source={{ ...claims, items }}
       keyOf={({ id }) => id}
       row={(item) => ('photos' in item ? <LocalDraftRow draft={item} /> : serverRow(item))}
-      top={<StatusTabs statuses={CLAIM_STATUSES} value={status} onChange={setStatus} />}
       header={
-        claims.data && (
+        <>
           <Card>
-            <Figure large label="Claimed this month" value={sayMoney(claims.data.claimedThisMonth)} />
+            <Figure
+              large
+              label="Claimed this month"
+              value={claims.data ? sayMoney(claims.data.claimedThisMonth) : '–'}
+            />
           </Card>
-        )
+          <StatusTabs statuses={CLAIM_STATUSES} value={status} onChange={setStatus} />
+        </>
       }
       empty={{
         icon: 'receipt-outline',

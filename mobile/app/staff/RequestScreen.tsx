@@ -56,6 +56,7 @@ function Details({ request }: { request: RequestDetail }): ReactElement {
   const { emblem, photosAre = 'Photos', OwnerActions } = KIND_LOOKS[request.targetType];
   const { status, paidAt, requesterName, waitingFor, photoIds, timeline, evidence } = request;
   const isMine = request.userId === user.id;
+  const rejection = status === 'rejected' && timeline.find(({ action }) => action === 'reject');
   const pin = kind.pin?.(request);
   const warnings = evidence?.findings.filter(({ needsLook }) => needsLook) ?? [];
   const notes = evidence?.findings.filter(({ needsLook }) => !needsLook) ?? [];
@@ -75,6 +76,7 @@ function Details({ request }: { request: RequestDetail }): ReactElement {
             message="Nobody can decide this yet. It will wait until your administrator names an approver."
           />
         )}
+        {rejection && <Notice message={`${rejection.actorName}: “${rejection.comment}”`} icon="chatbubble" />}
         {request.paymentRunId && !paidAt && (
           <Notice tone="neutral" message="This is in a payment run, and will be marked paid with it." />
         )}

@@ -21,8 +21,8 @@ export function ProfileScreen(): ReactElement {
         Profile
       </Text>
       <IdentityCard>
-        <FactRow icon="mail-outline" label="Work account" value={user.email} />
-        <FactRow icon="call-outline" label="Phone" value={user.phone ?? NONE} />
+        <FactRow icon="mail-outline" label="Work e-mail" value={user.email} />
+        <FactRow icon="call-outline" label="Mobile phone" value={user.phone ?? NONE} />
         <FactRow
           icon="card-outline"
           label="Bank account"

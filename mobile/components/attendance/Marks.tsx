@@ -34,8 +34,8 @@ const MARKS: Mark[] = [
   },
   {
     isOn: ({ mocked }) => mocked,
-    label: 'Mocked GPS',
-    meaning: 'The phone reported that its position was mocked, so it may not be real.',
+    label: 'Simulated location',
+    meaning: 'The phone reported that its location was simulated, so it may not be real.',
     icon: 'warning',
     tone: 'pending',
     forManager: true,

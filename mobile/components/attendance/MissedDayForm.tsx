@@ -1,7 +1,7 @@
 import type { Site } from '@lanyard/core/api/attendance';
 import { earliestMissedDay } from '@lanyard/core/rules/corrections';
 import type { ReactElement } from 'react';
-import { Split, Stack } from '@/components/common/Layout';
+import { Split } from '@/components/common/Layout';
 import { ChoiceField } from '@/components/form/ChoiceField';
 import { FormPage } from '@/components/form/FormPage';
 import { FormSection } from '@/components/form/FormSection';
@@ -17,35 +17,33 @@ export function MissedDayForm({ sites }: { sites: Site[] }): ReactElement {
   const { control } = form;
   return (
     <FormPage form={form} submit={submit} label="Send to my manager">
-      <Stack>
-        <FormSection title="When you worked">
-          <MomentField
-            control={control}
-            name="date"
-            mode="date"
-            label="Date"
-            earliest={earliestMissedDay(today)}
-            latest={today}
-          />
-          <Split gap={8}>
-            <MomentField control={control} name="startTime" mode="time" label="Start time" />
-            <MomentField control={control} name="endTime" mode="time" label="End time" />
-          </Split>
-          <SwitchField control={control} name="endsNextDay" label="Ends next day" />
-        </FormSection>
-        <FormSection title="Where and why">
-          <ChoiceField
-            control={control}
-            name="siteId"
-            label="Site"
-            hint={
-              sites.length === 0 ? 'You are not assigned to a site yet. Ask your administrator.' : undefined
-            }
-            options={sites.map(({ id, name }) => ({ value: id, label: name }))}
-          />
-          <CorrectionReason control={control} name="reason" placeholder="Why there was no clock-in" />
-        </FormSection>
-      </Stack>
+      <FormSection title="When you worked">
+        <MomentField
+          control={control}
+          name="date"
+          mode="date"
+          label="Date"
+          earliest={earliestMissedDay(today)}
+          latest={today}
+        />
+        <Split gap={8}>
+          <MomentField control={control} name="startTime" mode="time" label="Start time" />
+          <MomentField control={control} name="endTime" mode="time" label="End time" />
+        </Split>
+        <SwitchField control={control} name="endsNextDay" label="Ends next day" />
+      </FormSection>
+      <FormSection title="Where and why">
+        <ChoiceField
+          control={control}
+          name="siteId"
+          label="Site"
+          hint={
+            sites.length === 0 ? 'You are not assigned to a site yet. Ask your administrator.' : undefined
+          }
+          options={sites.map(({ id, name }) => ({ value: id, label: name }))}
+        />
+        <CorrectionReason control={control} name="reason" placeholder="Why there was no clock-in" />
+      </FormSection>
     </FormPage>
   );
 }

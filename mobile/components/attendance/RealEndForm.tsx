@@ -2,7 +2,6 @@ import type { AttendanceDetail } from '@lanyard/core/api/corrections';
 import { dayOf, shiftDay } from '@lanyard/core/rules/calendar';
 import { sayInstant, sayWeekday } from '@lanyard/core/rules/wording';
 import type { ReactElement } from 'react';
-import { Stack } from '@/components/common/Layout';
 import { ChoiceField } from '@/components/form/ChoiceField';
 import { FormPage } from '@/components/form/FormPage';
 import { FormSection } from '@/components/form/FormSection';
@@ -21,23 +20,21 @@ export function RealEndForm({ record }: { record: AttendanceDetail }): ReactElem
   ];
   return (
     <FormPage form={form} submit={submit} label="Send to my manager">
-      <Stack>
-        <Facts
-          facts={[
-            { topic: 'place', label: 'Site', value: record.siteName },
-            {
-              topic: 'time',
-              label: 'Clocked in',
-              value: `${sayWeekday(startDate)}, ${sayInstant(record.clockInAt)}`,
-            },
-          ]}
-        />
-        <FormSection title="When did you finish?">
-          <ChoiceField control={control} name="date" label="Day" options={dates} />
-          <MomentField control={control} name="endTime" mode="time" label="End time" />
-          <CorrectionReason control={control} name="reason" placeholder="Why there was no clock-out" />
-        </FormSection>
-      </Stack>
+      <Facts
+        facts={[
+          { topic: 'place', label: 'Site', value: record.siteName },
+          {
+            topic: 'time',
+            label: 'Clocked in',
+            value: `${sayWeekday(startDate)}, ${sayInstant(record.clockInAt)}`,
+          },
+        ]}
+      />
+      <FormSection title="When did you finish?">
+        <ChoiceField control={control} name="date" label="Day" options={dates} />
+        <MomentField control={control} name="endTime" mode="time" label="End time" />
+        <CorrectionReason control={control} name="reason" placeholder="Why there was no clock-out" />
+      </FormSection>
     </FormPage>
   );
 }

@@ -1,4 +1,4 @@
-import { toCents } from '@lanyard/core/rules/money';
+import { readAmount, toCents } from '@lanyard/core/rules/money';
 import { useState, type ReactElement } from 'react';
 import { useGoBack } from '@/app/navigation/screens';
 import { Button } from '@/components/common/Button';
@@ -35,6 +35,12 @@ export function ClaimEditor({ draft, deletable }: { draft: LocalDraft; deletable
     finish('Draft saved');
   });
 
+  function formatDeleteMessage(): string {
+    const parsed = readAmount(form.getValues('amount'));
+    const subject = 'amount' in parsed ? `The draft for ${sayMoney(parsed.amount)}` : 'The draft';
+    return `${subject} and its photos will be deleted.`;
+  }
+
   const footer = (
     <>
       <DuplicateNotice id={id} form={form} />
@@ -63,7 +69,7 @@ export function ClaimEditor({ draft, deletable }: { draft: LocalDraft; deletable
       {isDeleting && (
         <Confirm
           title="Delete this draft?"
-          message={`The draft${form.getValues('amount') && ` for ${form.getValues('amount')}`} and its photos will be gone.`}
+          message={formatDeleteMessage()}
           confirm="Delete"
           danger
           worksOffline

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { themed } from '@/theme';
-import { RADIUS } from '@/theme/metrics';
+import { RADIUS, TOUCH } from '@/theme/metrics';
+import { tint } from '@/theme/palette';
 import { Text } from './Text';
 
 export function Avatar({ name, size = 44 }: { name: string; size?: number }): ReactElement {
@@ -11,9 +12,10 @@ export function Avatar({ name, size = 44 }: { name: string; size?: number }): Re
     .map(([first]) => first)
     .join('')
     .toUpperCase();
+  const isLarge = size > TOUCH;
   return (
-    <View aria-hidden style={[styles.square, { width: size, height: size }]}>
-      <Text variant={size > 48 ? 'title' : 'card'} allowFontScaling={false} style={styles.initials}>
+    <View aria-hidden style={[styles.square, isLarge && styles.solid, { width: size, height: size }]}>
+      <Text variant={isLarge ? 'title' : 'card'} allowFontScaling={false} style={isLarge && styles.onSolid}>
         {initials}
       </Text>
     </View>
@@ -21,6 +23,12 @@ export function Avatar({ name, size = 44 }: { name: string; size?: number }): Re
 }
 
 const useStyles = themed(({ accent, onAccent }) => ({
-  square: { borderRadius: RADIUS, backgroundColor: accent, alignItems: 'center', justifyContent: 'center' },
-  initials: { color: onAccent },
+  square: {
+    borderRadius: RADIUS,
+    backgroundColor: tint(accent),
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  solid: { backgroundColor: accent },
+  onSolid: { color: onAccent },
 }));

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { RefreshControl, View, type RefreshControlProps, type ViewStyle } from 'react-native';
+import { useIsWide } from '@/hooks/layout';
 import type { Loadable } from '@/hooks/server';
 import { useTask } from '@/hooks/task';
 import { refreshEverything } from '@/services/cache';
@@ -28,6 +29,7 @@ export function Frame({
   children,
 }: FrameProps & { source?: Loadable<unknown>; children: ReactNode }): ReactElement {
   const styles = useStyles();
+  const hasWideContent = useIsWide() && width === 'full';
   return (
     <View style={styles.frame}>
       {source && <Freshness source={source} />}
@@ -35,7 +37,9 @@ export function Frame({
       {children}
       {footer ? (
         <View style={styles.footer}>
-          <View style={[column(), styles.top]}>{footer}</View>
+          <View style={column(width)}>
+            <View style={[styles.top, hasWideContent && styles.endAligned]}>{footer}</View>
+          </View>
         </View>
       ) : null}
     </View>
@@ -53,5 +57,6 @@ export function usePullToRefresh(source?: Loadable<unknown>): ReactElement<Refre
 const useStyles = themed(({ page, border }) => ({
   frame: { flex: 1, backgroundColor: page },
   top: { gap: 8 },
+  endAligned: { alignSelf: 'flex-end', width: 360 },
   footer: { paddingVertical: 12, borderTopWidth: 1, borderColor: border },
 }));

@@ -1,62 +1,101 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useIsCramped } from '@/hooks/layout';
+import { useIsCramped, useIsWide } from '@/hooks/layout';
+import { TOUCH } from '@/theme/metrics';
 import { Card, type CardProps } from './Card';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
-interface Props extends CardProps {
+type Line = string | null | undefined | false;
+
+export interface RowProps extends CardProps {
   /** A well, a date block or an avatar. */
   leading?: ReactNode;
   title: string;
-  /** Muted lines under the title. Empty ones are left out. */
-  lines?: (string | null | undefined | false)[];
+  /** Muted lines under the title. Falsy entries are omitted. */
+  lines?: Line[];
+  /** Values by heading, rendered as table columns in the wide layout only. */
+  columns?: Record<string, string>;
+  /** Appended to `lines` when `columns` is not rendered. */
+  narrowLines?: Line[];
   figure?: string;
-  /** A pill or an icon, under the figure. */
+  /** A pill or an icon, under `figure`. */
   trailing?: ReactNode;
+  /** An `IconButton` at the right edge. It is a sibling of the card, since controls must not nest. */
+  action?: ReactNode;
 }
 
-/** The one row of every list. Its children go under its lines. */
+/** The row of every list. `children` render under `lines`. */
 export function Row({
   leading,
   title,
   lines = [],
+  columns,
+  narrowLines = [],
   figure,
   trailing,
+  action,
   children,
   style,
   ...card
-}: Props): ReactElement {
+}: RowProps): ReactElement {
   const isCramped = useIsCramped();
-  const end = Boolean(figure || trailing) && (
-    <View style={isCramped ? styles.below : styles.end}>
+  const hasColumns = useIsWide() && columns !== undefined;
+  const visibleLines = (hasColumns ? lines : [...lines, ...narrowLines]).filter(Boolean);
+  const hasValue = Boolean(figure || trailing);
+  const hasChevron = !hasValue && !!card.onPress && !card.role;
+  const isValueBelow = hasValue && isCramped;
+
+  const end = (hasValue || hasChevron) && (
+    <View style={[isValueBelow ? styles.below : styles.end, hasColumns && styles.endColumn]}>
       {figure ? <Text variant="figure">{figure}</Text> : null}
       {trailing}
+      {hasChevron && <Icon name="chevron-forward" />}
     </View>
   );
-  return (
-    <Card style={[styles.row, style]} {...card}>
+  const content = (
+    <Card style={[styles.row, !!action && styles.beforeAction, style]} {...card}>
       {leading}
-      <View style={styles.words}>
+      <View style={[styles.text, hasColumns && styles.titleColumn]}>
         <Text variant="card">{title}</Text>
-        {lines.filter(Boolean).map((line, index) => (
+        {visibleLines.map((line, index) => (
           <Text key={index} variant="caption" ink="muted" numberOfLines={2}>
             {line}
           </Text>
         ))}
         {children}
-        {isCramped && end}
+        {isValueBelow && end}
       </View>
-      {!isCramped && end}
-      {!end && card.onPress && !card.role ? <Icon name="chevron-forward" /> : null}
+      {hasColumns && <Columns values={columns} />}
+      {!isValueBelow && end}
     </Card>
   );
+  if (!action) return content;
+  return (
+    <View>
+      {content}
+      <View style={styles.action}>{action}</View>
+    </View>
+  );
+}
+
+function Columns({ values }: { values: Record<string, string> }): ReactElement[] {
+  return Object.entries(values).map(([heading, value]) => (
+    <View key={heading} style={styles.text}>
+      <Text variant="capitals" ink="muted">
+        {heading}
+      </Text>
+      <Text>{value}</Text>
+    </View>
+  ));
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', paddingVertical: 12 },
-  words: { flex: 1, gap: 2, alignItems: 'flex-start' },
+  text: { flex: 1, gap: 2, alignItems: 'flex-start' },
+  titleColumn: { flex: 1.4 },
   end: { alignItems: 'flex-end', gap: 4, maxWidth: '50%' },
+  endColumn: { width: 148 },
   below: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -65,4 +104,6 @@ const styles = StyleSheet.create({
     marginTop: 4,
     maxWidth: '100%',
   },
+  beforeAction: { paddingRight: TOUCH },
+  action: { position: 'absolute', top: 0, right: 0, bottom: 0, justifyContent: 'center' },
 });

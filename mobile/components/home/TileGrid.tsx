@@ -1,20 +1,17 @@
 import { CommonActions } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
-import { Badge } from 'react-native-paper';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useScreens, type Tile } from '@/app/navigation/screens';
 import { Card } from '@/components/common/Card';
+import { CountBadge, formatBadgeLabel } from '@/components/common/CountBadge';
 import { Text } from '@/components/common/Text';
 import { Well } from '@/components/common/Well';
 import { useHome } from '@/hooks/home';
-import { themed } from '@/theme';
-import { RADIUS, STACK_GAP } from '@/theme/metrics';
-import { FONTS } from '@/theme/type';
+import { STACK_GAP } from '@/theme/metrics';
 
 const LARGE_TEXT = 1.4;
 
 export function TileGrid({ tiles }: { tiles: Tile[] }): ReactElement {
-  const styles = useStyles();
   const screens = useScreens();
   const home = useHome();
   const width = useWindowDimensions().fontScale < LARGE_TEXT ? '33.33%' : '50%';
@@ -26,7 +23,7 @@ export function TileGrid({ tiles }: { tiles: Tile[] }): ReactElement {
         return (
           <View key={screen} style={[styles.cell, { width }]}>
             <Card
-              aria-label={waiting ? `${label}, ${waiting} waiting` : label}
+              aria-label={formatBadgeLabel(label, waiting)}
               onPress={() => screens.dispatch(CommonActions.navigate(screen))}
               style={styles.tile}
             >
@@ -34,11 +31,7 @@ export function TileGrid({ tiles }: { tiles: Tile[] }): ReactElement {
               <Text variant="tile" centred>
                 {label}
               </Text>
-              {waiting > 0 && (
-                <Badge size={22} style={styles.badge}>
-                  {waiting}
-                </Badge>
-              )}
+              <CountBadge count={waiting} style={styles.badge} />
             </Card>
           </View>
         );
@@ -47,17 +40,9 @@ export function TileGrid({ tiles }: { tiles: Tile[] }): ReactElement {
   );
 }
 
-const useStyles = themed(({ accent, onAccent }) => ({
+const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -STACK_GAP / 2 },
   cell: { padding: STACK_GAP / 2 },
   tile: { flexGrow: 1, alignItems: 'center', gap: 8, paddingHorizontal: 4, paddingVertical: 14 },
-  badge: {
-    position: 'absolute',
-    top: 6,
-    right: 6,
-    borderRadius: RADIUS,
-    backgroundColor: accent,
-    color: onAccent,
-    fontFamily: FONTS.bold,
-  },
-}));
+  badge: { position: 'absolute', top: 6, right: 6 },
+});

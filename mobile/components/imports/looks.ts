@@ -15,27 +15,27 @@ export const IMPORT_LOOKS: Record<ImportKind, ImportLook> = {
   sites: {
     label: 'Sites',
     one: 'site',
-    emblem: { icon: 'location-outline', hue: 'teal' },
+    emblem: { icon: 'location', hue: 'green' },
     takes: 'A CSV or Excel file with one row for each site. Import these before the people who work at them.',
   },
   people: {
     label: 'People',
     one: 'person',
-    emblem: { icon: 'people-outline', hue: 'blue' },
+    emblem: { icon: 'people', hue: 'blue' },
     takes:
       'A CSV or Excel file with one row for each person. A user export from Entra or Microsoft 365 loads as it is.',
   },
   entitlements: {
     label: 'Entitlements',
     one: 'entitlement',
-    emblem: { icon: 'sunny-outline', hue: 'green' },
+    emblem: { icon: 'calendar', hue: 'teal' },
     takes:
       'A CSV or Excel file with one row for each person and leave type. The template already lists your people.',
   },
   holidays: {
     label: 'Holidays',
     one: 'holiday',
-    emblem: { icon: 'calendar-outline', hue: 'violet' },
+    emblem: { icon: 'sunny', hue: 'amber' },
     takes: 'A calendar (.ics), CSV or Excel file. You tick the days that your company takes off.',
   },
 };

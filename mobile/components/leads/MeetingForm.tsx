@@ -73,7 +73,7 @@ export function MeetingForm({ lead, meeting }: { lead: Lead; meeting?: Meeting }
       )}
       {meeting && isDeleting && (
         <Confirm
-          title={`Delete ${meeting.title}?`}
+          title={`Delete “${meeting.title}”?`}
           message={`This meeting with ${lead.company} will be deleted. This cannot be undone.`}
           confirm="Delete"
           danger

@@ -2,6 +2,7 @@ import type { StageTotal } from '@lanyard/core/api/leads';
 import { sayRoughly, STAGE_NAMES, type Stage } from '@lanyard/core/rules/leads';
 import { useState, type ReactElement } from 'react';
 import type { ButtonProps } from '@/components/common/Button';
+import { Card } from '@/components/common/Card';
 import type { EmptyProps } from '@/components/common/EmptyState';
 import { ListPage } from '@/components/common/ListPage';
 import { Tabs } from '@/components/common/Tabs';
@@ -37,7 +38,13 @@ export function PipelineTabs({ stage, onStage, create }: Props): ReactElement {
           <Tabs label="Stage" options={options} value={stage} onChange={onStage} />
         </>
       }
-      header={leads.items.length > 0 && <StageSummary large stage={stage} totals={leads.totals} />}
+      header={
+        leads.items.length > 0 && (
+          <Card>
+            <StageSummary large stage={stage} totals={leads.totals} />
+          </Card>
+        )
+      }
       empty={emptyStage({ stage, onStage }, q, leads.totals)}
       create={create}
     />

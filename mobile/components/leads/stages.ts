@@ -3,7 +3,7 @@ import { STAGE_NAMES, STAGES, type Stage } from '@lanyard/core/rules/leads';
 import type { EmptyProps } from '@/components/common/EmptyState';
 import type { Emblem } from '@/components/common/Well';
 
-export const LEADS_EMBLEM: Emblem = { icon: 'trending-up-outline', hue: 'violet' };
+export const LEADS_EMBLEM: Emblem = { icon: 'briefcase', hue: 'amber' };
 
 export const STAGE_EMBLEMS: Record<Stage, Emblem> = {
   new: { icon: 'sparkles-outline', hue: 'blue' },
@@ -37,7 +37,7 @@ export function emptyPipeline(q: string): EmptyProps {
         hint: 'Try part of a company, name, phone or e-mail.',
       }
     : {
-        icon: LEADS_EMBLEM.icon,
+        icon: 'briefcase-outline',
         title: 'No leads yet',
         hint: 'Add a company that you hope to win, and follow it from the first call to the deal.',
       };

@@ -78,9 +78,8 @@ export function LeaveForm({
         <TextField
           control={control}
           name="reason"
-          label="Reason"
+          label="Reason (optional)"
           icon="document-text-outline"
-          placeholder="Optional"
           multiline
         />
       </FormSection>

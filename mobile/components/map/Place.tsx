@@ -1,4 +1,5 @@
 import type { Point } from '@lanyard/core/rules/geofence';
+import { sayDegrees } from '@lanyard/core/rules/position';
 import { sayDistance } from '@lanyard/core/rules/wording';
 import type { ReactElement } from 'react';
 import { Linking, Platform, StyleSheet, View } from 'react-native';
@@ -31,7 +32,7 @@ export function Place({ pin, site }: MapProps): ReactElement | null {
         variant="caption"
         ink="muted"
         selectable
-      >{`${point.lat.toFixed(5)}, ${point.lng.toFixed(5)}${accuracy}`}</Text>
+      >{`${sayDegrees(point.lat)}, ${sayDegrees(point.lng)}${accuracy}`}</Text>
       {Platform.OS !== 'web' && (
         <Button look="link" icon="map-outline" label="Open in Maps" onPress={() => openInMaps(point)} />
       )}

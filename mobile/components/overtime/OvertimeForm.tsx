@@ -8,7 +8,7 @@ import { Divider } from 'react-native-paper';
 import type { z } from 'zod';
 import { useGoBack } from '@/app/navigation/screens';
 import { Figure } from '@/components/common/Figure';
-import { Stack } from '@/components/common/Layout';
+import { Split, Stack } from '@/components/common/Layout';
 import { ChoiceField } from '@/components/form/ChoiceField';
 import { FormPage } from '@/components/form/FormPage';
 import { FormSection } from '@/components/form/FormSection';
@@ -48,8 +48,10 @@ export function OvertimeForm({ sites }: { sites: Site[] }): ReactElement {
     <FormPage form={form} submit={submit} label="Submit">
       <FormSection title="When">
         <MomentField control={control} name="date" label="Date" mode="date" />
-        <MomentField control={control} name="startTime" label="Start time" mode="time" />
-        <MomentField control={control} name="endTime" label="End time" mode="time" />
+        <Split gap={8}>
+          <MomentField control={control} name="startTime" label="Start time" mode="time" />
+          <MomentField control={control} name="endTime" label="End time" mode="time" />
+        </Split>
         <SwitchField
           control={control}
           name="endsNextDay"

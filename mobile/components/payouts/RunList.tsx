@@ -22,7 +22,12 @@ export function RunList(): ReactElement {
         <Row
           leading={<DateBlock day={dayOf(run.createdAt)} />}
           title={runName(run)}
-          lines={[
+          columns={{
+            Payouts: String(run.count),
+            'Started by': run.createdByName,
+            Reference: run.reference ?? 'None',
+          }}
+          narrowLines={[
             run.count > 0 && sayCount(run.count, 'payout'),
             run.reference !== runName(run) && run.reference,
           ]}

@@ -1,14 +1,13 @@
 import type { Person } from '@lanyard/core/api/people';
 import { sayRoles } from '@lanyard/core/rules/people';
 import type { ReactElement } from 'react';
-import { ColumnsRow } from '@/components/admin/ColumnsRow';
 import { Avatar } from '@/components/common/Avatar';
 import { Pill } from '@/components/common/Pill';
-import { Text } from '@/components/common/Text';
+import { Row } from '@/components/common/Row';
 
-/** Why this person cannot sign in, if they cannot. */
-function hindrance({ active, lockedUntil, phone }: Person): ReactElement | null {
-  if (!active) return <Pill tone="neutral" label="Deactivated" />;
+/** Why an active person cannot sign in, or null. Deactivated people have a tab of their own. */
+function renderAccessPill({ active, lockedUntil, phone }: Person): ReactElement | null {
+  if (!active) return null;
   if (lockedUntil) return <Pill tone="bad" icon="lock-closed" label="Locked" />;
   return phone ? null : <Pill tone="pending" label="No phone" />;
 }
@@ -16,17 +15,14 @@ function hindrance({ active, lockedUntil, phone }: Person): ReactElement | null 
 export function PersonRow({ person, onPress }: { person: Person; onPress: () => void }): ReactElement {
   const { displayName, email, roles, managerName, phone } = person;
   return (
-    <ColumnsRow
+    <Row
       leading={<Avatar name={displayName} />}
       title={displayName}
-      subtitle={email}
+      lines={[email]}
       columns={{ Roles: sayRoles(roles), Manager: managerName ?? 'None', Phone: phone ?? 'None' }}
-      trailing={hindrance(person)}
+      narrowLines={[sayRoles(roles)]}
+      trailing={renderAccessPill(person)}
       onPress={onPress}
-    >
-      <Text variant="caption" ink="muted">
-        {sayRoles(roles)}
-      </Text>
-    </ColumnsRow>
+    />
   );
 }

@@ -10,6 +10,7 @@ import { IconButton } from '@/components/common/IconButton';
 import { Inline, Stack } from '@/components/common/Layout';
 import { Tappable } from '@/components/common/Tappable';
 import { Text } from '@/components/common/Text';
+import { useIsCramped } from '@/hooks/layout';
 import { themed, usePalette } from '@/theme';
 import { RADIUS } from '@/theme/metrics';
 
@@ -35,6 +36,7 @@ interface Props {
 /** The month of the chosen day, with how many are off on each. */
 export function MonthGrid({ chosen, today, days, onChoose }: Props): ReactElement {
   const styles = useStyles();
+  const weekStyle = [styles.week, useIsCramped() && styles.crampedWeek];
   function turn(months: number): void {
     const first = shiftMonth(chosen, months);
     onChoose(first === shiftMonth(today, 0) ? today : first);
@@ -48,7 +50,7 @@ export function MonthGrid({ chosen, today, days, onChoose }: Props): ReactElemen
         </Text>
         <IconButton icon="chevron-forward" label="Next month" onPress={() => turn(1)} />
       </Inline>
-      <View aria-hidden style={styles.week}>
+      <View aria-hidden style={weekStyle}>
         {WEEKDAYS.map((name) => (
           <Text
             key={name}
@@ -64,7 +66,7 @@ export function MonthGrid({ chosen, today, days, onChoose }: Props): ReactElemen
       </View>
       <View role="radiogroup" aria-label="Day">
         {weeksOf(chosen).map((week, row) => (
-          <View key={row} style={styles.week}>
+          <View key={row} style={weekStyle}>
             {week.map((date, column) => (
               <View key={column} style={styles.column}>
                 {date !== null && (
@@ -160,8 +162,9 @@ function Sign({ of, words }: { of: keyof typeof SIGNS; words?: string }): ReactE
 
 const useStyles = themed(({ accent, onAccent, field, page, tones }) => ({
   bar: { justifyContent: 'space-between', marginTop: -8 },
-  // Reaches into the gutter, so that a day is wide enough for a thumb on the smallest phone.
-  week: { flexDirection: 'row', marginHorizontal: -10 },
+  week: { flexDirection: 'row', marginHorizontal: -2 },
+  // Extends into the gutter, so that a day is 44 points wide on a 320-point screen.
+  crampedWeek: { marginHorizontal: -10 },
   column: { flex: 1 },
   day: {
     flexGrow: 1,

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ShiftRow } from '@/components/attendance/ShiftRow';
 import { ListPage } from '@/components/common/ListPage';
-import { Text } from '@/components/common/Text';
+import { Notice } from '@/components/common/Notice';
 import { useRecordsToReview } from '@/hooks/team';
 
 export function ReviewList(): ReactElement {
@@ -13,15 +13,16 @@ export function ReviewList(): ReactElement {
       row={(record) => <ShiftRow record={record} name={record.displayName} />}
       header={
         records.items.length > 0 && (
-          <Text ink="muted">
-            Payroll sees these hours as unreviewed until you accept them or approve a correction.
-          </Text>
+          <Notice
+            tone="neutral"
+            message="Payroll sees these hours as unreviewed until you accept them or approve a correction."
+          />
         )
       }
       empty={{
         icon: 'checkmark-done-outline',
         title: 'Nothing to review',
-        hint: 'Records that were auto-closed, or made with a mocked position, wait for you here.',
+        hint: 'Records that were auto-closed, or made with a simulated location, wait for you here.',
       }}
     />
   );

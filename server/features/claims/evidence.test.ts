@@ -47,8 +47,8 @@ test('a claim says where its owner was clocked in on the expense date, a night s
 test('a mocked fix is marked, and does not stop the approval', async ({ team: { staff, manager } }) => {
   const claim = await submitFrom(staff, { mocked: true });
   expect(await evidenceFor(manager, claim)).toMatchObject({
-    marks: ['Mocked location'],
-    warnings: [expect.stringContaining('mocked')],
+    marks: ['Simulated location'],
+    warnings: [expect.stringContaining('simulated')],
   });
   expect((await manager.call('approveRequest', about(claim))).status).toBe('approved');
 });

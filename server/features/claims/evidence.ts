@@ -13,10 +13,10 @@ import { shiftNotes, shiftsOn } from '../requests/shifts';
 import { defineWarning, maySee, note, otherRequest, type OtherRequest } from '../requests/warning';
 
 const mockedFix = defineWarning({
-  label: 'Mocked location',
+  label: 'Simulated location',
   topic: 'place',
   find: () => sql`select id from claims where claims.id = requests.id and mocked`,
-  say: () => ({ text: 'The phone reported its position as mocked, so it may have been somewhere else.' }),
+  say: () => ({ text: 'The phone reported its location as simulated, so it may have been somewhere else.' }),
 });
 
 /** The claimant's other claims of this date and amount, in any state. */

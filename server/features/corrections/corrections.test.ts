@@ -190,7 +190,7 @@ test('the inbox marks a correction of a mocked record, and one on a day of leave
   await team.staff.call('proposeRealEnd', realEnd(mocked, '2027-02-01', '17:00'));
 
   const { items } = await team.manager.call('listApprovals');
-  expect(items.map(({ warnings }) => warnings)).toEqual([[], ['On leave that day'], ['Mocked position']]);
+  expect(items.map(({ warnings }) => warnings)).toEqual([[], ['On leave that day'], ['Simulated location']]);
 });
 
 describe('in Berlin', () => {

@@ -7,12 +7,12 @@ import { shiftNotes, shiftsOn } from '../requests/shifts';
 import { defineWarning } from '../requests/warning';
 
 const wasMocked = defineWarning<{ mocked: true }>({
-  label: 'Mocked position',
+  label: 'Simulated location',
   topic: 'place',
   find: () => sql`
     select mocked from corrections join attendance on attendance.id = attendance_id
     where corrections.id = requests.id and mocked`,
-  say: () => ({ text: 'This record’s position was mocked. Approving the correction accepts that too.' }),
+  say: () => ({ text: 'This record’s location was simulated. Approving the correction accepts that too.' }),
 });
 
 const wasOnLeave = defineWarning<{ date: Day }>({

@@ -70,7 +70,7 @@ test('mocked and auto-closed hours stand apart until they are accepted or correc
   await work(company, staff, site, '2027-02-03T09:00:00+08:00');
 
   expect(await exported(finance, 'attendance', ...FEBRUARY)).toMatchObject([
-    { Hours: '0.00', 'Unreviewed hours': '2.00', Verification: 'mocked location' },
+    { Hours: '0.00', 'Unreviewed hours': '2.00', Verification: 'simulated location' },
     { Hours: '0.00', 'Unreviewed hours': '16.00', Notes: 'auto-closed' },
     { Hours: '0.00', Notes: 'still open', 'Total hours': '0.00', 'Total unreviewed hours': '18.00' },
   ]);

@@ -53,7 +53,7 @@ export function attendanceSheet(period: Period): Sheet {
       'Unreviewed hours': hoursCell(unreviewed),
       Verification: sql`case
         when correction_id is not null then 'not GPS-verified'
-        when mocked then 'mocked location'
+        when mocked then 'simulated location'
         when from_browser then 'browser location'
         else 'GPS'
       end`,

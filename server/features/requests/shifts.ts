@@ -69,7 +69,7 @@ function sayEnd({ startAt, endAt, isOpen, endIsKnown }: Shift): string {
 }
 
 function sayDoubt({ mocked, isCorrected, fromBrowser }: Shift): string {
-  if (mocked) return ' The position was mocked.';
+  if (mocked) return ' The location was simulated.';
   if (isCorrected) return ' This was corrected, and is not GPS-verified.';
   return fromBrowser ? ' The position came from a browser.' : '';
 }
