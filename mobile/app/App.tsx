@@ -22,6 +22,7 @@ export function createApp(device: Device): ComponentType {
   void restoreSession();
   // Any that are here now were left by a form that was killed.
   void removeConfidentialPhotos();
+  device.deleteTransferFiles?.();
   return App;
 }
 

@@ -22,6 +22,8 @@ export interface Device {
   calendar: DeviceCalendar | null;
   pickFile: PickFile;
   saveDownload: SaveDownload;
+  /** Deletes the copies that `pickFile` and `saveDownload` keep. Absent in a browser, which keeps none. */
+  deleteTransferFiles?(): void;
   /** A hint only: whether the app is offline is decided by whether the backend answers. */
   onNetworkChange(listener: () => void): { remove(): void };
   push?: PushService;

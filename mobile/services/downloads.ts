@@ -1,8 +1,9 @@
 import { refuse, Refused, type Refusal } from '@lanyard/core/rules/refusal';
 import { fetch } from 'expo/fetch';
-import { Directory, File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { TIMEOUT_MS } from '@/constants/timing';
+import { createTransferDirectory } from './transfer-files';
 
 interface Address {
   uri: string;
@@ -43,21 +44,12 @@ async function receive(
   }
 }
 
-let underWay = 0;
-
-/** The file is on the phone only while the share sheet is open. Its folder takes along any that a crash left. */
-export const shareFromPhone: SaveDownload = async (from, name) => {
-  const folder = new Directory(Paths.cache, 'downloads');
-  const file = new File(folder, name);
-  file.create({ intermediates: true, overwrite: true });
-  underWay++;
-  try {
-    const handle = file.open();
-    await receive(from, (piece) => handle.writeBytes(piece)).finally(() => handle.close());
-    await shareAsync(file.uri);
-  } finally {
-    if (--underWay === 0) folder.delete();
-  }
+export const shareFromPhone: SaveDownload = async (address, name) => {
+  const file = new File(createTransferDirectory(), name);
+  file.create();
+  const handle = file.open();
+  await receive(address, (chunk) => handle.writeBytes(chunk)).finally(() => handle.close());
+  await shareAsync(file.uri);
 };
 
 /** A browser gives no sign of when it has read a blob that it was asked to save. */

@@ -1,5 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import type { FilePart } from './photo-store';
+import { moveToTransferDirectory } from './transfer-files';
 
 export interface PickedFile {
   name: string;
@@ -14,7 +15,7 @@ export const pickFile: PickFile = async () => {
   const [picked] = (await getDocumentAsync({ base64: false })).assets ?? [];
   if (!picked) return null;
   const { name, size, uri, file, mimeType = 'application/octet-stream' } = picked;
-  if (!file) return { name, size, part: { uri, name, type: mimeType } };
+  if (!file) return { name, size, part: { uri: await moveToTransferDirectory(uri), name, type: mimeType } };
   // A phone's picker makes a copy. A browser's points at the disk, and fails once the file is saved again.
   return { name, size, part: new File([await file.arrayBuffer()], name) };
 };

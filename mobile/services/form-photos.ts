@@ -1,5 +1,7 @@
 import { refuse, Refused } from '@lanyard/core/rules/refusal';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
+import { Platform } from 'react-native';
 import { create } from 'zustand';
 import type { FormPhoto } from '@/stores/drafts';
 import { api } from './api';
@@ -9,6 +11,7 @@ import type { Picture } from './gallery';
 const PHOTO_GONE = refuse('photo_gone', 'A photo is no longer on this device. Remove it and add it again');
 /** Marks the key of a photo that must not outlive its form. */
 const CONFIDENTIAL = 'confidential-';
+const LAST_PICK_KEY = 'last-pick-confidential';
 
 /** How much of each photo has gone up, by its key. */
 export const useUploadProgress = create<Record<string, number | undefined>>(() => ({}));
@@ -17,9 +20,20 @@ export async function takeIn(picture: Picture, confidential = false): Promise<Fo
   const { gallery, photos } = device();
   const key = (confidential ? CONFIDENTIAL : '') + randomUUID();
   const shrunk = await gallery.shrink(picture);
-  await photos.keep(key, shrunk.uri);
-  for (const { uri } of [picture, shrunk]) photos.discard(uri);
+  await photos.keep(key, shrunk.uri).finally(() => photos.discard(shrunk.uri));
   return { key };
+}
+
+/** Opens the gallery. Records `confidential` first, because Android may kill the app during the pick. */
+export async function pickPictures(maxCount: number, confidential = false): Promise<Picture[]> {
+  if (Platform.OS === 'android') await AsyncStorage.setItem(LAST_PICK_KEY, String(confidential));
+  return device().gallery.pick(maxCount);
+}
+
+/** Returns the result of an interrupted pick, if a form with the same `confidential` value started it. */
+export async function recoverPictures(confidential = false): Promise<Picture[]> {
+  const isSameFormKind = (await AsyncStorage.getItem(LAST_PICK_KEY)) === String(confidential);
+  return isSameFormKind ? device().gallery.recoverPick() : [];
 }
 
 export async function removeConfidentialPhotos(): Promise<void> {

@@ -41,7 +41,9 @@ export const deviceGallery: Gallery = {
 
   async shrink(picture) {
     const context = ImageManipulator.manipulate(picture.uri);
-    const image = await context.resize({ width: fitToArea(picture, UPLOAD_PIXELS).width }).renderAsync();
+    // The picker reports a width of 0 when the system provides no dimensions.
+    const size = picture.width > 0 ? picture : await context.renderAsync();
+    const image = await context.resize({ width: fitToArea(size, UPLOAD_PIXELS).width }).renderAsync();
     const shrunk = await image.saveAsync({ format: SaveFormat.JPEG, compress: UPLOAD_QUALITY });
     image.release();
     context.release();

@@ -9,6 +9,7 @@ import { deviceGallery } from './gallery';
 import { deviceLocation } from './location';
 import { browserPhotoStore, phonePhotoStore } from './photo-store';
 import { cookieVault, secureVault } from './token-vault';
+import { deleteTransferFiles } from './transfer-files';
 import { browserSheetSignIn } from './work-account';
 
 export function realDevice(): Device {
@@ -24,6 +25,7 @@ export function realDevice(): Device {
     calendar: inBrowser ? null : phoneCalendar,
     pickFile,
     saveDownload: inBrowser ? saveInBrowser : shareFromPhone,
+    deleteTransferFiles: inBrowser ? undefined : deleteTransferFiles,
     onNetworkChange: addNetworkStateListener,
     Map: PinMap,
   };

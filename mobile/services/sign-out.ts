@@ -22,6 +22,7 @@ export async function signOut(): Promise<void> {
   const appearanceKey = useAppearance.persist.getOptions().name;
   await AsyncStorage.multiRemove((await AsyncStorage.getAllKeys()).filter((key) => key !== appearanceKey));
   await device().photos.wipe();
+  device().deleteTransferFiles?.();
   // Only the server can remove a browser's cookie, so it is told when it next answers.
   if (device().vault.usesCookie) await AsyncStorage.setItem(OWED_KEY, 'yes');
   if (await telling) await AsyncStorage.removeItem(OWED_KEY);

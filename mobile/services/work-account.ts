@@ -7,7 +7,11 @@ import {
   fetchDiscoveryAsync,
   makeRedirectUri,
   Prompt,
+  TokenError,
 } from 'expo-auth-session';
+import { Platform } from 'react-native';
+import { TIMEOUT_MS } from '@/constants/timing';
+import { withTimeout } from '@/utils/timeout';
 
 /** Opens the sign-in sheet, and gives the ID token, or null when the sheet was closed. */
 export type OpenSheet = () => Promise<string | null>;
@@ -24,12 +28,16 @@ function failing(message: string): () => never {
 }
 
 const unreachable = failing('Microsoft sign-in cannot be reached. Check your signal and try again');
-const blocked = failing('The sign-in window could not open. Allow pop-ups for Lanyard and try again');
+const blocked = failing(
+  Platform.OS === 'web'
+    ? 'The sign-in window could not open. Allow pop-ups for Lanyard and try again'
+    : 'The sign-in page could not open. Check that this phone has a web browser and try again',
+);
 const turnedAway = failing('Microsoft did not accept this sign-in. Try again, or ask IT support');
 
 export const browserSheetSignIn: WorkAccountService = {
   async prepare({ issuer, clientId, nonce }) {
-    const discovery = await fetchDiscoveryAsync(issuer).catch(unreachable);
+    const discovery = await withTimeout(fetchDiscoveryAsync(issuer), TIMEOUT_MS).catch(unreachable);
     const redirectUri = makeRedirectUri({
       native: `${APP_SCHEME}://${SIGN_IN_RETURN_PATH}`,
       path: SIGN_IN_RETURN_PATH,
@@ -50,7 +58,9 @@ export const browserSheetSignIn: WorkAccountService = {
 
       const extraParams = { code_verifier: request.codeVerifier ?? '' };
       const exchange = { clientId, redirectUri, code: result.params.code ?? '', extraParams };
-      const { idToken } = await exchangeCodeAsync(exchange, discovery).catch(turnedAway);
+      const { idToken } = await withTimeout(exchangeCodeAsync(exchange, discovery), TIMEOUT_MS).catch(
+        (error: unknown) => (error instanceof TokenError ? turnedAway() : unreachable()),
+      );
       return idToken ?? turnedAway();
     };
   },

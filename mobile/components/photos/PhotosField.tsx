@@ -10,7 +10,7 @@ import { Notice } from '@/components/common/Notice';
 import { FieldFrame, type FieldProps } from '@/components/form/FieldFrame';
 import { useTask } from '@/hooks/task';
 import { device } from '@/services/device';
-import { removeConfidentialPhotos, takeIn } from '@/services/form-photos';
+import { pickPictures, recoverPictures, removeConfidentialPhotos, takeIn } from '@/services/form-photos';
 import type { Picture } from '@/services/gallery';
 import type { FormPhoto } from '@/stores/drafts';
 import { Camera } from './Camera';
@@ -44,6 +44,7 @@ export function PhotosField<Values extends FieldValues, Parsed>({
       const photo = await takeIn(picture, confidential).catch(() => null);
       if (photo) onChange((all = [...all, photo]));
     }
+    for (const { uri } of pictures) device().photos.discard(uri);
     const missed = photos.length + pictures.length - all.length;
     const reason =
       pictures.length > room ? `${MOST_PHOTOS} is the most` : 'Use a JPEG or PNG, or take a new one';
@@ -54,7 +55,7 @@ export function PhotosField<Values extends FieldValues, Parsed>({
   });
 
   const recover = useEffectEvent(async () => {
-    const pictures = await device().gallery.recoverPick();
+    const pictures = await recoverPictures(confidential);
     if (pictures.length > 0) await add.run(async () => pictures);
   });
   useEffect(() => {
@@ -103,7 +104,7 @@ export function PhotosField<Values extends FieldValues, Parsed>({
             label="Gallery"
             busy={add.isBusy}
             disabled={isSubmitting}
-            onPress={() => add.run(() => device().gallery.pick(room))}
+            onPress={() => add.run(() => pickPictures(room, confidential))}
           />
         </Split>
       )}
