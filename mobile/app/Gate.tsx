@@ -1,5 +1,6 @@
-import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, useState, type ReactElement } from 'react';
+import { Keyboard, Platform, StyleSheet, View, type ViewStyle } from 'react-native';
+import { OverlayScope } from '@/components/common/Overlay';
 import { Page } from '@/components/common/Page';
 import { SafeScreen } from '@/components/common/SafeScreen';
 import { SignOutButton } from '@/components/profile/SignOutButton';
@@ -14,15 +15,19 @@ import { Navigator } from './navigation/Navigator';
 export function Gate(): ReactElement {
   const { phase, userId, challenge } = useSession();
   const [admitted, setAdmitted] = useState<string | null>(null);
-  if (phase !== 'locked' && admitted !== userId) setAdmitted(userId);
+  const isLocked = phase === 'locked';
+  if (!isLocked && admitted !== userId) setAdmitted(userId);
+  useEffect(() => {
+    if (isLocked) Keyboard.dismiss();
+  }, [isLocked]);
 
   if (!userId) return challenge ? <CodeScreen /> : <SignInScreen />;
   return (
     <>
-      <View style={phase === 'locked' ? styles.covered : styles.shown}>
-        {admitted === userId && <SignedIn key={userId} />}
+      <View collapsable={false} aria-hidden={isLocked} style={isLocked ? styles.hidden : styles.visible}>
+        <OverlayScope isVisible={!isLocked}>{admitted === userId && <SignedIn key={userId} />}</OverlayScope>
       </View>
-      {phase === 'locked' && <CodeScreen />}
+      {isLocked && <CodeScreen />}
     </>
   );
 }
@@ -43,4 +48,11 @@ function SignedIn(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ shown: { flex: 1 }, covered: { display: 'none' } });
+const styles = StyleSheet.create({
+  visible: { flex: 1 },
+  hidden: Platform.select<ViewStyle>({
+    // On iOS, `display: 'none'` destroys the native views, including the navigation stack's controllers.
+    ios: { ...StyleSheet.absoluteFill, opacity: 0, pointerEvents: 'none' },
+    default: { display: 'none' },
+  }),
+});

@@ -4,11 +4,13 @@ import { AppState } from 'react-native';
 import { HEARTBEAT_MS, RECONNECT_MS } from '@/constants/timing';
 import { probeBackend } from '@/services/api';
 import { queryClient, refreshEverything } from '@/services/cache';
+import { watchDeepLinks } from '@/services/deep-links';
 import { device } from '@/services/device';
 import { syncDrafts } from '@/services/draft-sync';
 import { finishSignOut } from '@/services/sign-out';
 import { useConnection, useIsOnline } from '@/stores/connection';
 import { notePresence, useSession } from '@/stores/session';
+import { useAnnouncement } from './announcement';
 
 function whileInFront(everyMs: number, work: () => void): () => void {
   const timer = setInterval(() => AppState.currentState !== 'background' && work(), everyMs);
@@ -45,6 +47,8 @@ export function useLifecycle(): void {
   const phase = useSession((session) => session.phase);
 
   useEffect(() => watchDevice(), []);
+  useEffect(() => watchDeepLinks(), []);
+  useAnnouncement(isOnline ? undefined : 'You are offline');
   useEffect(() => {
     notePresence();
     if (!isOnline) return whileInFront(RECONNECT_MS, probeBackend);

@@ -1,7 +1,8 @@
-import { APP_SCHEME, SIGN_IN_RETURN_PATH } from '@lanyard/core/rules/addresses';
+import { APP_SCHEME } from '@lanyard/core/rules/addresses';
 import {
   getFocusedRouteNameFromRoute,
   NavigationContainer,
+  useIsFocused,
   type LinkingOptions,
   type Route,
 } from '@react-navigation/native';
@@ -11,12 +12,15 @@ import { StyleSheet, View } from 'react-native';
 import { AdminSettingsScreen } from '@/app/admin/AdminSettingsScreen';
 import { CrashGuard } from '@/components/common/CrashGuard';
 import { Stack } from '@/components/common/Layout';
+import { OverlayScope } from '@/components/common/Overlay';
 import { SafeScreen } from '@/components/common/SafeScreen';
 import { TopBar } from '@/components/common/TopBar';
 import { useHome } from '@/hooks/home';
 import { useIsWide } from '@/hooks/layout';
 import { usePushMessages } from '@/hooks/push';
 import { refreshStale } from '@/services/cache';
+import { getPendingDeepLink, subscribeToDeepLinks } from '@/services/deep-links';
+import { device } from '@/services/device';
 import { usePalette } from '@/theme';
 import { navigationTheme } from '@/theme/libraries';
 import { ADMIN_SETTINGS, FEATURE_SCREENS, mayOpen } from './features';
@@ -31,9 +35,9 @@ export const SCREENS = Object.entries({
   AdminSettings: { ...ADMIN_SETTINGS, component: AdminSettingsScreen },
 }) as [ScreenName, Screen][];
 
-const LINKING: LinkingOptions<StackParams> = {
-  prefixes: [`${APP_SCHEME}://`],
-  filter: (url) => !url.includes(SIGN_IN_RETURN_PATH),
+const LINKING: Omit<LinkingOptions<StackParams>, 'prefixes'> = {
+  getInitialURL: getPendingDeepLink,
+  subscribe: subscribeToDeepLinks,
   config: {
     initialRouteName: 'Tabs',
     screens: {
@@ -47,7 +51,7 @@ export function Navigator(): ReactElement {
   const { user } = useHome();
   return (
     <NavigationContainer
-      linking={LINKING}
+      linking={{ ...LINKING, prefixes: [`${APP_SCHEME}://`, device().apiUrl] }}
       theme={navigationTheme(usePalette())}
       documentTitle={{ formatter: (options, route) => `${options?.title ?? route?.name} · Lanyard` }}
       onStateChange={refreshStale}
@@ -56,7 +60,7 @@ export function Navigator(): ReactElement {
         screenOptions={{ headerShown: false }}
         layout={({ state, children }) => <Shell route={state.routes[state.index]}>{children}</Shell>}
       >
-        <Root.Screen name="Tabs" component={TabNavigator} />
+        <Root.Screen name="Tabs" component={TabNavigator} layout={({ children }) => <ScreenOverlayScope>{children}</ScreenOverlayScope>} />
         {SCREENS.filter(([, screen]) => mayOpen(user, screen)).map(([name, { title, component }]) => (
           <Root.Screen
             key={name}
@@ -66,7 +70,7 @@ export function Navigator(): ReactElement {
             layout={({ navigation, children }) => (
               <SafeScreen>
                 <TopBar title={title} onBack={navigation.goBack} />
-                <CrashGuard onLeave={navigation.goBack}>{children}</CrashGuard>
+                <CrashGuard onLeave={navigation.goBack}><ScreenOverlayScope>{children}</ScreenOverlayScope></CrashGuard>
               </SafeScreen>
             )}
           />
@@ -74,6 +78,10 @@ export function Navigator(): ReactElement {
       </Root.Navigator>
     </NavigationContainer>
   );
+}
+
+function ScreenOverlayScope({ children }: { children: ReactNode }): ReactElement {
+  return <OverlayScope isVisible={useIsFocused()}>{children}</OverlayScope>;
 }
 
 function Shell({ route, children }: { route?: Route<string>; children: ReactNode }): ReactElement {

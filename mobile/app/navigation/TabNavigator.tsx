@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
 import { HomeScreen } from '@/app/tabs/HomeScreen';
 import { ProfileScreen } from '@/app/tabs/ProfileScreen';
 import { RequestsScreen } from '@/app/tabs/RequestsScreen';
@@ -18,7 +19,8 @@ export function TabNavigator(): ReactElement {
       screenOptions={({ navigation, route }) => {
         const { routes, index } = navigation.getState();
         // In a browser, a tab that is only drawn behind another would still take the keyboard's focus.
-        return { headerShown: false, sceneStyle: routes[index]?.key !== route.key && { display: 'none' } };
+        const isHidden = Platform.OS === 'web' && routes[index]?.key !== route.key;
+        return { headerShown: false, sceneStyle: isHidden && { display: 'none' } };
       }}
       tabBar={(props) => !isWide && <NotchedBar {...props} />}
       screenLayout={({ children }) => (

@@ -34,12 +34,12 @@ export function Chips<Value>({
   const { text, onAccent } = usePalette();
   const chips = (
     <Inline role="radiogroup" aria-label={label} wrap={!oneLine} gap={6}>
-      {options.map((option) => {
+      {options.map((option, index) => {
         const isChosen = option.value === value;
         const color = isChosen ? onAccent : text;
         return (
           <Tappable
-            key={String(option.value)}
+            key={index}
             role="radio"
             aria-checked={isChosen}
             onPress={() => onChange(option.value)}
@@ -55,7 +55,7 @@ export function Chips<Value>({
     </Inline>
   );
   return oneLine ? (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false}>
+    <ScrollView horizontal keyboardShouldPersistTaps="handled" showsHorizontalScrollIndicator={false}>
       {chips}
     </ScrollView>
   ) : (

@@ -22,10 +22,10 @@ interface Props {
   children?: ReactNode;
 }
 
-/** A sentence on a tinted ground. In its default tone it is an error, and is read out. */
+/** A sentence on a tinted ground. Screen readers announce errors (the default tone) and warnings. */
 export function Notice({ message, tone = 'bad', icon, children }: Props): ReactElement {
   const { text, fill } = usePalette().tones[tone];
-  useAnnouncement(tone === 'bad' ? message : undefined);
+  useAnnouncement(tone === 'bad' || tone === 'pending' ? message : undefined);
   return (
     <View role={tone === 'bad' ? 'alert' : undefined} style={[styles.notice, { backgroundColor: fill }]}>
       <Icon name={icon ?? ICONS[tone]} color={text} />

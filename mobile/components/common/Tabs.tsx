@@ -14,6 +14,7 @@ export function Tabs<Value>({ label, options, value, onChange }: ChoiceProps<Val
       horizontal
       role="tablist"
       aria-label={label}
+      keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
       style={styles.strip}
       contentContainerStyle={styles.tabs}

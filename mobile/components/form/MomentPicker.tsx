@@ -1,8 +1,8 @@
 import { toDate, toDay } from '@lanyard/core/rules/calendar';
 import { sayDay } from '@lanyard/core/rules/wording';
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useState, type ReactElement } from 'react';
-import { Keyboard, Platform, Pressable } from 'react-native';
+import { Keyboard, Platform, Pressable, StyleSheet } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { Dialog } from '@/components/common/Dialog';
 import { Text } from '@/components/common/Text';
@@ -10,13 +10,13 @@ import { usePalette } from '@/theme';
 import { FieldBox, useFieldStyles } from './FieldFrame';
 import { MOMENT_ICONS, type MomentProps } from './moment';
 
-// A time is picked on a day when no clocks change, so that every time of day exists.
+// A time is picked on a day with no daylight saving transition, so that every time of day exists.
 const MODES = {
-  date: { read: toDate, write: toDay, say: sayDay },
+  date: { parse: toDate, serialize: toDay, format: sayDay },
   time: {
-    read: (time: string) => toDate(`2001-01-15T${time}`),
-    write: (date: Date) => date.toTimeString().slice(0, 5),
-    say: String,
+    parse: (time: string) => toDate(`2001-01-15T${time}`),
+    serialize: (date: Date) => date.toTimeString().slice(0, 5),
+    format: String,
   },
 };
 
@@ -30,61 +30,69 @@ export function MomentPicker({
   earliest,
   latest,
 }: MomentProps): ReactElement {
-  const { read, write, say } = MODES[mode];
+  const { parse, serialize, format } = MODES[mode];
   const { scheme, accent } = usePalette();
-  const styles = useFieldStyles();
-  const [shown, setShown] = useState<Date | null>(null);
-  const words = value ? say(value) : 'Choose';
-
-  function open(): void {
-    Keyboard.dismiss();
-    setShown(value ? read(value) : new Date());
-  }
-
-  function close(chosen?: Date): void {
-    setShown(null);
-    if (chosen) onChange(write(chosen));
-    onBlur();
-  }
-
+  const fieldStyles = useFieldStyles();
+  const [iosSelection, setIosSelection] = useState<Date | null>(null);
+  const valueText = value ? format(value) : 'Choose';
   const limits = {
     minimumDate: earliest ? toDate(earliest) : undefined,
     maximumDate: latest ? toDate(latest) : undefined,
   };
+
+  function closePicker(selection?: Date): void {
+    setIosSelection(null);
+    if (selection) onChange(serialize(selection));
+    onBlur();
+  }
+
+  function openPicker(): void {
+    Keyboard.dismiss();
+    const initialDate = value ? parse(value) : new Date();
+    if (Platform.OS === 'ios') return setIosSelection(initialDate);
+    // On Android, the `DateTimePicker` component resets the dialog's selection whenever a callback changes.
+    DateTimePickerAndroid.open({
+      mode,
+      value: initialDate,
+      is24Hour: true,
+      ...limits,
+      onValueChange: (_, date) => closePicker(date),
+      onDismiss: () => closePicker(),
+    });
+  }
+
+  // The iOS picker has a fixed width that can exceed the dialog's scroll view, so it goes in the footer.
+  const iosFooter = iosSelection && (
+    <>
+      <DateTimePicker
+        mode={mode}
+        value={iosSelection}
+        display={mode === 'date' ? 'inline' : 'spinner'}
+        themeVariant={scheme}
+        accentColor={accent}
+        {...limits}
+        onValueChange={(_, date) => setIosSelection(date)}
+        style={styles.iosPicker}
+      />
+      <Button label="Done" onPress={() => closePicker(iosSelection)} />
+    </>
+  );
   return (
     <>
-      <Pressable role="button" aria-label={label} aria-valuetext={words} onPress={open}>
-        <FieldBox icon={MOMENT_ICONS[mode]} isFocused={!!shown} isWrong={isWrong}>
-          <Text style={styles.value}>{words}</Text>
+      <Pressable
+        role="button"
+        aria-label={label}
+        aria-valuetext={valueText}
+        onPress={openPicker}
+        style={({ pressed }) => pressed && styles.pressed}
+      >
+        <FieldBox icon={MOMENT_ICONS[mode]} isWrong={isWrong}>
+          <Text style={fieldStyles.value}>{valueText}</Text>
         </FieldBox>
       </Pressable>
-      {shown && Platform.OS === 'android' && (
-        <DateTimePicker
-          mode={mode}
-          value={shown}
-          is24Hour
-          {...limits}
-          onValueChange={(_, date) => close(date)}
-          onDismiss={() => close()}
-        />
-      )}
-      {shown && Platform.OS === 'ios' && (
-        <Dialog
-          title={label}
-          onClose={() => close()}
-          footer={<Button label="Done" onPress={() => close(shown)} />}
-        >
-          <DateTimePicker
-            mode={mode}
-            value={shown}
-            display={mode === 'date' ? 'inline' : 'spinner'}
-            themeVariant={scheme}
-            accentColor={accent}
-            {...limits}
-            onValueChange={(_, date) => setShown(date)}
-          />
-        </Dialog>
-      )}
+      {iosFooter && <Dialog title={label} onClose={() => closePicker()} footer={iosFooter} />}
     </>
   );
 }
+
+const styles = StyleSheet.create({ iosPicker: { alignSelf: 'center' }, pressed: { opacity: 0.7 } });

@@ -26,6 +26,8 @@ export function TextBox({ label, icon, isWrong, onBlur, style, ...input }: BoxPr
         cursorColor={accent}
         keyboardAppearance={scheme}
         maxFontSizeMultiplier={2}
+        // iOS scrolls a focused multiline input above the keyboard only if the input itself cannot scroll.
+        scrollEnabled={false}
         onFocus={() => setFocused(true)}
         onBlur={(event) => {
           setFocused(false);

@@ -1,3 +1,4 @@
+import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -21,6 +22,7 @@ export function Darkroom({ title, onClose, controls, children }: Props): ReactEl
   const { top, bottom } = useSafeAreaInsets();
   return (
     <Overlay label={title} onClose={onClose} fullScreen>
+      <StatusBar style="light" />
       <GestureHandlerRootView style={[styles.room, { paddingTop: top, paddingBottom: bottom }]}>
         <Inline gap={0}>
           <IconButton icon="close" label="Close" color={DARKROOM.text} onPress={onClose} />
