@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import * as Location from 'expo-location';
-import { AppState } from 'react-native';
 import { deviceLocation } from '@/services/location';
 import { startCompany } from './company';
+import { suspendApp } from './native-events';
 import { openAppAs, sees, tap } from './phone';
 
 jest.mock('expo-location');
@@ -29,9 +29,17 @@ test.each([
   expect(location.openSettings).toHaveBeenCalled();
 
   mockLocationModule({ position: { coords: { latitude: 1.3, longitude: 103.8, accuracy: 9 } } });
-  for (const appState of ['background', 'active'])
-    AppState.addEventListener.mock.calls.forEach(([, tell]) => tell(appState));
+  suspendApp(0);
   await sees('In range');
+});
+
+test('an expired one-time location grant prompts again, once per launch', async () => {
+  const permission = { status: 'denied', canAskAgain: true };
+  mockLocationModule({ permission });
+  jest.mocked(Location.requestForegroundPermissionsAsync).mockResolvedValue(permission);
+  await deviceLocation.locate();
+  await deviceLocation.locate();
+  expect(Location.requestForegroundPermissionsAsync).toHaveBeenCalledTimes(1);
 });
 
 test('the wait for a fix that never comes ends at 20 s', async () => {

@@ -39,3 +39,12 @@ export function standInDevice(apiUrl: string, changes: Partial<Device> = {}): De
     ...changes,
   };
 }
+
+/** A sign-in sheet that returns an ID token for `user`. */
+export function createWorkAccount(company, user): Device['workAccount'] {
+  return {
+    async prepare({ nonce }) {
+      return () => company.ask('idToken', user.email, nonce);
+    },
+  };
+}

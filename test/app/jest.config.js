@@ -20,6 +20,7 @@ function project(platform) {
     rootDir: process.cwd(),
     roots: ['<rootDir>/test/app', '<rootDir>/mobile'],
     testMatch: ['**/*.test.tsx'],
+    testPathIgnorePatterns: platform === 'android' ? [] : ['\\.android\\.test\\.tsx$'],
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/mobile/$1' },
     transform: { '/node_modules/.+\\.[jt]sx?$': babel(true), ...transform, '\\.[jt]sx?$': babel(false) },
     transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>

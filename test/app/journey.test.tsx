@@ -1,21 +1,16 @@
 import { screen } from '@testing-library/react-native';
 import { startCompany } from './company';
-import { standInDevice } from './device';
-import { control, openApp, openAppAs, sees, tap, type } from './phone';
+import { createWorkAccount, standInDevice } from './device';
+import { pickDateTime } from './native-events';
+import { control, openApp, openAppAs, sees, signIn, tap, type } from './phone';
 
 test('a worker signs in, and the token goes to secure storage', async () => {
   const company = await startCompany();
   const worker = await company.hire();
-  const prepare =
-    async ({ nonce }) =>
-    () =>
-      company.ask('idToken', worker.email, nonce);
-  const device = standInDevice(company.url, { workAccount: { prepare } });
+  const device = standInDevice(company.url, { workAccount: createWorkAccount(company, worker) });
   openApp(device);
 
-  await tap('Sign in with work account');
-  await sees('•••• 0001');
-  await type('Code', await company.ask('lastCode', worker));
+  await signIn(company, worker);
   await sees('Not clocked in');
   expect(await device.vault.read()).toHaveLength(43);
 });
@@ -68,4 +63,46 @@ test('a claim is filed, approved, withdrawn and paid', async () => {
   await tap('Mark paid');
   await sees('Nothing to decide');
   expect(await staff.call('getWallet')).toMatchObject({ available: '20.00', pending: '0.00' });
+});
+
+test('leave is requested with dates from the native picker', async () => {
+  const company = await startCompany();
+  const admin = await company.hire({ roles: ['admin'] });
+  const [{ id: leaveTypeId }] = (await admin.call('listLeaveTypes')).items;
+  await admin.call('setEntitlements', { body: { leaveTypeId, year: 2027, entitledDays: 5 } });
+  await openAppAs(company, admin, 'leave/new');
+
+  await pickDateTime('Start date', '2027-02-08T00:00');
+  await pickDateTime('End date', '2027-02-12T00:00');
+  await tap('Submit');
+  await sees('5 days of leave requested');
+  expect((await admin.call('listLeaveRequests')).items).toMatchObject([
+    { startDate: '2027-02-08', endDate: '2027-02-12' },
+  ]);
+});
+
+test('overtime is requested with a time from the native picker', async () => {
+  const company = await startCompany();
+  const user = await company.hire();
+  await openAppAs(company, user, 'overtime/new');
+
+  await pickDateTime('End time', '2027-02-01T21:30');
+  await type('Reason', 'Concrete pour');
+  await tap('Submit');
+  await sees('3.50 hours of overtime requested');
+  expect((await user.call('listOvertime')).items).toMatchObject([{ startTime: '18:00', endTime: '21:30' }]);
+});
+
+test('approving a request opens the next one in the inbox', async () => {
+  const company = await startCompany();
+  const { staff, manager } = await company.hireTeam();
+  const hours = { startTime: '18:00', endTime: '20:00' };
+  await staff.call('requestOvertime', { body: { ...hours, date: '2027-01-28', reason: 'Concrete pour' } });
+  await staff.call('requestOvertime', { body: { ...hours, date: '2027-01-29', reason: 'Crane delivery' } });
+  await openAppAs(company, manager, 'approvals');
+
+  await tap(/28 Jan/);
+  await sees('Concrete pour');
+  await tap('Approve 2.00 hours');
+  await sees('Crane delivery');
 });

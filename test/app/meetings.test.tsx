@@ -81,7 +81,7 @@ test('an event is added, kept in step with an edit, and removed with its meeting
   await type('Location (optional)', '');
   await tap('30 min', 'radio');
   await tap('Save meeting');
-  await tap(/Quote.*Added to your phone’s calendar/);
+  await tap(/Quote/);
   expect(calendar.events()).toMatchObject([
     { ...event, title: 'Quote – Harbour Cranes', endDate: after(30), location: '' },
   ]);

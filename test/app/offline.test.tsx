@@ -1,25 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
-import { AppState } from 'react-native';
 import { MOST_STORED_CHARACTERS, queryClient } from '@/services/cache';
 import { startCompany } from './company';
+import { advanceClock, suspendApp } from './native-events';
 import { network } from './network';
 import { control, doesNotSee, openApp, openAppAs, sees, tap, type } from './phone';
-
-const realNow = Date.now;
-afterEach(() => (Date.now = realNow));
-
-function minutesPass(minutes) {
-  const before = Date.now;
-  Date.now = () => before() + minutes * 60_000;
-}
-
-function spendInBackground(minutes) {
-  const tell = (state) => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(state));
-  tell('background');
-  minutesPass(minutes);
-  tell('active');
-}
 
 const cacheHolds = (words) =>
   waitFor(async () => expect(await AsyncStorage.getItem('cache')).toContain(words));
@@ -36,7 +21,7 @@ async function openClaims() {
 function restartOffline(device, minutes) {
   screen.unmount();
   network.hasSignal = false;
-  minutesPass(minutes);
+  advanceClock(minutes);
   openApp(device, 'claims');
 }
 
@@ -73,10 +58,10 @@ test('after the 30 minutes it shows nothing stored, but takes a draft, which is 
 test('29 minutes in the background ask for nothing, and 30 ask for the code over the open form', async () => {
   const { company, worker } = await openClaims();
   await tap('New claim');
-  spendInBackground(29);
+  suspendApp(29);
   await type('Amount', '15');
 
-  spendInBackground(30);
+  suspendApp(30);
   await sees('•••• 0001');
   expect(screen.queryByLabelText('Amount')).toBeNull();
   await type('Code', await company.ask('lastCode', worker));
@@ -107,7 +92,7 @@ test('signing out wipes the token, the cache, drafts and photos', async () => {
 test('the stored cache stays bounded however much is loaded, and keeps Home', async () => {
   await openClaims();
   for (let page = 0; page < 40; page++) {
-    minutesPass(0.01);
+    advanceClock(0.01);
     await queryClient.fetchQuery({
       queryKey: ['bulk', page],
       queryFn: () => 'x'.repeat(50_000),

@@ -41,3 +41,14 @@ export async function tap(name: string | RegExp, role = 'button') {
 export async function type(label: string, value: string) {
   fireEvent.changeText((await screen.findAllByLabelText(label)).at(-1), value);
 }
+
+/** Waits for the code field and enters the last SMS code sent to `user`. */
+export async function enterCode(company, user) {
+  await screen.findByLabelText('Code');
+  await type('Code', await company.ask('lastCode', user));
+}
+
+export async function signIn(company, user) {
+  await tap('Sign in with work account');
+  await enterCode(company, user);
+}

@@ -60,7 +60,11 @@ export function Navigator(): ReactElement {
         screenOptions={{ headerShown: false }}
         layout={({ state, children }) => <Shell route={state.routes[state.index]}>{children}</Shell>}
       >
-        <Root.Screen name="Tabs" component={TabNavigator} layout={({ children }) => <ScreenOverlayScope>{children}</ScreenOverlayScope>} />
+        <Root.Screen
+          name="Tabs"
+          component={TabNavigator}
+          layout={({ children }) => <ScreenOverlayScope>{children}</ScreenOverlayScope>}
+        />
         {SCREENS.filter(([, screen]) => mayOpen(user, screen)).map(([name, { title, component }]) => (
           <Root.Screen
             key={name}
@@ -70,7 +74,9 @@ export function Navigator(): ReactElement {
             layout={({ navigation, children }) => (
               <SafeScreen>
                 <TopBar title={title} onBack={navigation.goBack} />
-                <CrashGuard onLeave={navigation.goBack}><ScreenOverlayScope>{children}</ScreenOverlayScope></CrashGuard>
+                <CrashGuard onLeave={navigation.goBack}>
+                  <ScreenOverlayScope>{children}</ScreenOverlayScope>
+                </CrashGuard>
               </SafeScreen>
             )}
           />

@@ -11,7 +11,13 @@ const IsVisibleContext = createContext(true);
  * Hides every overlay in `children` while `isVisible` is false. A native modal has its own window, so it
  * would otherwise stay above the lock screen, or above a screen that a deep link has opened.
  */
-export function OverlayScope({ isVisible, children }: { isVisible: boolean; children: ReactNode }): ReactElement {
+export function OverlayScope({
+  isVisible,
+  children,
+}: {
+  isVisible: boolean;
+  children: ReactNode;
+}): ReactElement {
   const isParentVisible = use(IsVisibleContext);
   return <IsVisibleContext value={isParentVisible && isVisible}>{children}</IsVisibleContext>;
 }
