@@ -1,7 +1,10 @@
+import { findServer } from '@lanyard/dev/server/databases';
+import { openPool } from '@lanyard/server/platform/database/connection';
 import { sql } from 'kysely';
 import { describe, expect } from 'vitest';
+import { clientFor } from '../server/client';
 import { submitClaim } from '../server/steps';
-import { getLiveUrl, terminateConnections, test, waitForBlockedQuery } from './fixtures';
+import { getLiveUrl, POLL_OPTIONS, terminateConnections, test, waitForBlockedQuery } from './fixtures';
 import { startLoad } from './load';
 import { waitForAllMail } from './mail';
 import { IS_LONG_RUN, TEST_TIMEOUT_MS } from './scale';
@@ -9,6 +12,13 @@ import { IS_LONG_RUN, TEST_TIMEOUT_MS } from './scale';
 const KILL_COUNT = IS_LONG_RUN ? 50 : 3;
 const DISCONNECT_COUNT = IS_LONG_RUN ? 50 : 8;
 const WRITES_BETWEEN_FAULTS = IS_LONG_RUN ? 50 : 10;
+
+/** Allows or refuses new connections to `databaseName`. Existing connections stay open. */
+async function setConnectionsAllowed(databaseName: string, isAllowed: boolean) {
+  const pool = openPool(await findServer());
+  await pool.query(`alter database ${databaseName} allow_connections ${isAllowed}`);
+  await pool.end();
+}
 
 describe('crashes', { timeout: TEST_TIMEOUT_MS }, () => {
   test(`${KILL_COUNT} SIGKILLs under load lose and duplicate no write`, async ({
@@ -72,5 +82,29 @@ describe('crashes', { timeout: TEST_TIMEOUT_MS }, () => {
     await submitClaim(team.staff);
     await Promise.race([waitForAllMail(company), server.waitForExit()]);
     expect(server.child.exitCode, server.getOutput()).toBeNull();
+  });
+
+  test('requests and jobs resume after the database has refused connections', async ({
+    company,
+    startTestServer,
+    team,
+  }) => {
+    const server = await startTestServer();
+    const client = clientFor(server.url, team.staff.token);
+    const databaseName = new URL(company.databaseUrl).pathname.slice(1);
+
+    await setConnectionsAllowed(databaseName, false);
+    // A connection that is still being established misses one termination, so each poll repeats it.
+    async function disconnectAndGetHealthStatus() {
+      await terminateConnections(company);
+      return (await client.send('getHealth')).status;
+    }
+    await expect.poll(disconnectAndGetHealthStatus, POLL_OPTIONS).toBe(503);
+    // The job worker logs its refused reconnection with the database name.
+    await expect.poll(server.getOutput, POLL_OPTIONS).toContain(databaseName);
+    await setConnectionsAllowed(databaseName, true);
+
+    await submitClaim(client);
+    expect(await waitForAllMail(company)).toMatchObject({ mailCount: 1 });
   });
 });

@@ -3,7 +3,9 @@ import { expect, onTestFinished } from 'vitest';
 import { clientFor } from '../server/client';
 import type { Person, TestCompany } from '../server/company';
 import { leaveOffice } from '../server/leave-steps';
+import type { ServerProcess } from '../server/process';
 import { about, ON_SITE } from '../server/steps';
+import { getLiveUrl } from './fixtures';
 import { expectNoViolations, expectPhotoFilesToExist } from './invariants';
 import { waitForAllMail } from './mail';
 import { SMALL_PHOTO } from './photo';
@@ -110,4 +112,9 @@ export async function startLoad(company: TestCompany, { getServerUrl, thinkTimeM
       return { writeCount: acknowledgedWrites.length, retryCount, ...(await waitForAllMail(company)) };
     },
   };
+}
+
+/** Starts a slower load, which keeps the mail backlog small while a test waits for a timeout in `server`. */
+export function startPacedLoad(company: TestCompany, server: ServerProcess) {
+  return startLoad(company, { getServerUrl: () => getLiveUrl(server), thinkTimeMs: 100 });
 }

@@ -4,7 +4,9 @@ import { listen, LOOPBACK } from '@lanyard/dev/server/stand-ins/listen';
 import { onTestFinished } from 'vitest';
 
 /** How the proxy treats a new connection: it forwards it, resets it, or holds it open and never responds. */
-export type ProxyState = 'up' | 'down' | 'hanging';
+type ProxyState = 'up' | 'down' | 'hanging';
+
+export const FAILURE_STATES: ProxyState[] = ['down', 'hanging'];
 
 const ignoreError = () => undefined;
 
