@@ -18,7 +18,7 @@ import { authenticateRequest } from './sessions';
 const NOT_IMPLEMENTED = refuse('not_implemented', 'The fake backend does not have this. Use npm run dev');
 
 /** The origins that CORS allows: a browser build served on any loopback port. */
-const LOOPBACK_ORIGIN = /^http:\/\/(localhost|127\.0\.0\.1)(:\d+)?$/;
+export const LOOPBACK_ORIGIN = /^http:\/\/(localhost|127\.0\.0\.1)(:\d+)?$/;
 
 const HTTP_METHODS: Route['method'][] = ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'];
 

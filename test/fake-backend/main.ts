@@ -1,6 +1,8 @@
 import { parseArgs } from 'node:util';
+import cors from '@fastify/cors';
 import { serveApp } from '@lanyard/dev/server/bundler';
 import { deskPages } from '@lanyard/dev/server/stand-ins/desk';
+import { LOOPBACK_ORIGIN } from './api';
 import { buildFakeBackend } from './backend';
 import { FAULT_PATH } from './faults';
 
@@ -27,7 +29,11 @@ const { app, store, sentMessages } = await buildFakeBackend({
   host: options.host,
   onSms: ({ to, text }) => console.log(`SMS to ${to}: ${text}`),
 });
-await app.register(deskPages, { messages: sentMessages, sites: async () => store.sites });
+await app.register(async (pages) => {
+  // A development build on another port reads the SMS inbox and its position from these pages.
+  await pages.register(cors, { origin: LOOPBACK_ORIGIN, preflight: false });
+  await pages.register(deskPages, { messages: sentMessages, sites: async () => store.sites });
+});
 
 if (!options['api-only']) {
   console.log('Starting Lanyard on the fake backend. The first bundle takes about a minute.');
