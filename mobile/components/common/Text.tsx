@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, type TextProps } from 'react-native';
+import type { TextProps } from 'react-native';
+import { Text as PaperText } from 'react-native-paper';
 import { themed } from '@/theme';
 import { TYPE, type TypeVariant } from '@/theme/type';
 
@@ -11,14 +12,14 @@ interface Props extends TextProps {
   centred?: boolean;
 }
 
-export function Text({ variant = 'body', ink = 'text', centred, style, ...props }: Props): ReactElement {
+export function Text({ variant = 'body', ink = 'text', centred, style, children, ...props }: Props): ReactElement {
   const styles = useStyles();
   return (
-    <NativeText
+    <PaperText
       maxFontSizeMultiplier={2}
       style={[TYPE[variant], styles.wraps, styles[ink], centred && styles.centred, style]}
       {...props}
-    />
+    >{children}</PaperText>
   );
 }
 
