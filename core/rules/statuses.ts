@@ -18,6 +18,11 @@ export type Action = (typeof ACTIONS)[number];
 export const DECISIONS = ['approve', 'reject', 'pay'] as const;
 export type Decision = (typeof DECISIONS)[number];
 
+/** An undefined `filter` matches every status, and `approved` also matches a paid withdrawal. */
+export function matchesStatusFilter(status: Status, filter: Status | undefined): boolean {
+  return filter === undefined || status === filter || (status === 'paid' && filter === 'approved');
+}
+
 export function checkPending({ status }: { status: Status }): Refusal | null {
   if (status === 'pending') return null;
   return stateChanged(status === 'draft' ? 'This request is a draft' : `This request is already ${status}`);

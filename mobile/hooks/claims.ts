@@ -23,13 +23,15 @@ import { refusalOf } from '@/utils/refusals';
 import { FIELDS_WRONG, formFieldOf, useCheckedForm, useSubmit, type Form } from './form';
 import { useHome, useToday } from './home';
 import type { Whereabouts } from './location';
-import { usePages, useWrite, type Paged } from './server';
+import { applyCachedFallback, usePages, useWrite, type Paged } from './server';
 import type { Task } from './task';
 
 export type ClaimStatus = (typeof CLAIM_STATUSES)[number];
 
 export function useClaims(status?: ClaimStatus): Paged<Claim, Answer<'listClaims'>> {
-  return usePages('listClaims', { query: { status } });
+  const claims = usePages('listClaims', { query: { status } });
+  const cachedClaims = usePages('listClaims', { query: {} }, { enabled: false });
+  return applyCachedFallback(claims, cachedClaims, (claim) => claim.status === status);
 }
 
 /** The claim as a list last showed it, which is all there is of it without a signal. */

@@ -13,15 +13,18 @@ import { useEffect, useState } from 'react';
 import { queryClient } from '@/services/cache';
 import { showToast } from '@/stores/toast';
 import { refusalOf } from '@/utils/refusals';
-import { useAnswer, usePages, useWrite, type Loadable, type Paged } from './server';
+import { applyCachedFallback, useAnswer, usePages, useWrite, type Loadable, type Paged } from './server';
 
 /** The leads of one stage. Every stage's figures stay while another stage or search loads. */
 export function useStage(stage: Stage, q: string): Paged<Lead, Pipeline> & { totals: StageTotal[] } {
-  const leads = usePages(
+  const stageLeads = usePages(
     'listLeads',
     { query: { stage, q: q || undefined } },
     { keepLast: true, stored: !q },
   );
+  // Loaded so that every stage has its latest leads offline.
+  const allLeads = usePages('listLeads', { query: {} });
+  const leads = q ? stageLeads : applyCachedFallback(stageLeads, allLeads, (lead) => lead.stage === stage);
   const totals = leads.data?.stages ?? [];
   const isOfLastStage = leads.loadedAt === 0 && leads.items[0]?.stage !== stage;
   return isOfLastStage ? { ...leads, data: undefined, items: [], totals } : { ...leads, totals };

@@ -1,10 +1,18 @@
 import type { RequestDetail, RequestRow, Target, Verdict } from '@lanyard/core/api/requests';
 import { kindOf, type AnyRequest, type TargetType } from '@lanyard/core/rules/kinds';
-import type { Decision, Status } from '@lanyard/core/rules/statuses';
-import { useAnswer, usePages, useWrite, type Loadable, type Paged } from './server';
+import { matchesStatusFilter, type Decision, type Status } from '@lanyard/core/rules/statuses';
+import { applyCachedFallback, useAnswer, usePages, useWrite, type Loadable, type Paged } from './server';
 
-export function useMyRequests(query: { targetType?: TargetType; status?: Status }): Paged<RequestRow> {
-  return usePages('listRequests', { query });
+export function useMyRequests({
+  targetType,
+  status,
+}: {
+  targetType?: TargetType;
+  status?: Status;
+}): Paged<RequestRow> {
+  const rows = usePages('listRequests', { query: { targetType, status } });
+  const cachedRows = usePages('listRequests', { query: { targetType } }, { enabled: false });
+  return applyCachedFallback(rows, cachedRows, (row) => matchesStatusFilter(row.status, status));
 }
 
 export function useRequest({ targetType, id }: Target): Loadable<RequestDetail> {

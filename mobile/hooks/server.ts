@@ -3,7 +3,7 @@ import type { Page } from '@lanyard/core/api/paging';
 import { FORBIDDEN, NOT_FOUND, type Refusal } from '@lanyard/core/rules/refusal';
 import { keepPreviousData, useInfiniteQuery, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
-import { api, type Answer, type Input } from '@/services/api';
+import { api, OFFLINE, type Answer, type Input } from '@/services/api';
 import { createWrite, type Write } from '@/services/write';
 import { useSession } from '@/stores/session';
 import { refusalOf } from '@/utils/refusals';
@@ -90,6 +90,23 @@ export function usePages<Name extends PagedRoute>(
     isLoadingMore: isFetchingNextPage,
     loadMore: () => void (hasNextPage && !isFetchingNextPage && fetchNextPage()),
   };
+}
+
+/**
+ * Returns `filteredList`, unless it failed to load and is not cached, as with a tab that is first opened
+ * offline. Then it returns the cached items of `unfilteredList` that satisfy `matchesFilter`.
+ */
+export function applyCachedFallback<Item, First extends Page<Item>>(
+  filteredList: Paged<Item, First>,
+  unfilteredList: Paged<Item, First>,
+  matchesFilter: (item: Item) => boolean,
+): Paged<Item, First> {
+  const { data, loadedAt } = unfilteredList;
+  if (filteredList.data || filteredList.refusal?.code !== OFFLINE.code || !data) return filteredList;
+  const items = unfilteredList.items.filter(matchesFilter);
+  // Matches can be on a page that is not cached, so an empty result is valid only for a complete list.
+  if (items.length === 0 && data.nextCursor !== null) return filteredList;
+  return { ...filteredList, data, items, loadedAt };
 }
 
 /** Returns a `createWrite` function that lasts as long as the component. */

@@ -1,4 +1,5 @@
-import { submitClaim } from '../server/steps';
+import { addLead } from '../server/leads';
+import { about, submitClaim } from '../server/steps';
 import { expect, test } from './fixtures';
 import { dropNextResponse } from './network';
 
@@ -58,6 +59,33 @@ test('a draft and its photos outlive a kill, and lists come back from the cache'
   await phone.sees('From before');
   await phone.tap(/Half a sent/);
   await expect(phone.page.locator('img[src^="blob:"]')).toHaveCount(2);
+});
+
+for (const path of ['/claims', '/requests']) {
+  test(`a status tab of ${path} that is first opened offline shows its cached rows`, async ({
+    team,
+    phoneOf,
+  }) => {
+    await submitClaim(team.staff, { amount: '11' });
+    await team.manager.call('approveRequest', about(await submitClaim(team.staff, { amount: '22' })));
+    const phone = await phoneOf(team.staff, path);
+    await phone.sees('SGD 11.00');
+    await airplaneMode(phone, true);
+    await phone.tap('Approved', 'tab');
+    await phone.doesNotSee('SGD 11.00');
+    await phone.sees('SGD 22.00');
+  });
+}
+
+test('a pipeline stage that is first opened offline shows its cached leads', async ({ team, phoneOf }) => {
+  await addLead(team.staff, { company: 'Harbour Cranes', stage: 'proposal' });
+  const phone = await phoneOf(team.staff, '/leads');
+  await expect
+    .poll(() => phone.page.evaluate(() => localStorage.getItem('cache') ?? ''))
+    .toContain('Harbour Cranes');
+  await airplaneMode(phone, true);
+  await phone.tap(/^Proposal/, 'tab');
+  await phone.sees('Harbour Cranes');
 });
 
 test('a submission whose answer is lost is filed once', async ({ team, phoneOf }) => {

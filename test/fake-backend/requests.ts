@@ -4,7 +4,7 @@ import { checkTakeBack, factsOf, type Standing } from '@lanyard/core/rules/appro
 import { kindOf, type AnyRequest, type RequestOf, type TargetType } from '@lanyard/core/rules/kinds';
 import { hasRole } from '@lanyard/core/rules/people';
 import { enforce, found } from '@lanyard/core/rules/refusal';
-import type { Action, Status } from '@lanyard/core/rules/statuses';
+import { matchesStatusFilter, type Action, type Status } from '@lanyard/core/rules/statuses';
 import { v7 as createId } from 'uuid';
 import type { UserContext } from './context';
 import { getPage, toSortKey } from './paging';
@@ -33,15 +33,14 @@ export function listOwnRequests<Type extends TargetType>(
     .filter(({ status }) => !statuses || statuses.includes(status));
 }
 
-/** A `query.status` of `approved` also matches paid withdrawals. */
 export function getOwnRequestPage<Type extends TargetType>(
   context: UserContext,
   targetType: Type | undefined,
   query: PageQuery & { status?: Status },
 ): Page<RequestOf<Type>> {
-  const statuses = query.status && [query.status];
-  if (query.status === 'approved') statuses?.push('paid');
-  const requests = listOwnRequests(context, targetType, statuses);
+  const requests = listOwnRequests(context, targetType).filter(({ status }) =>
+    matchesStatusFilter(status, query.status),
+  );
   return getPage(requests, query, ({ createdAt, id }) => toSortKey(createdAt, id));
 }
 

@@ -12,14 +12,23 @@ interface Props extends TextProps {
   centred?: boolean;
 }
 
-export function Text({ variant = 'body', ink = 'text', centred, style, children, ...props }: Props): ReactElement {
+export function Text({
+  variant = 'body',
+  ink = 'text',
+  centred,
+  style,
+  children,
+  ...props
+}: Props): ReactElement {
   const styles = useStyles();
   return (
     <PaperText
       maxFontSizeMultiplier={2}
       style={[TYPE[variant], styles.wraps, styles[ink], centred && styles.centred, style]}
       {...props}
-    >{children}</PaperText>
+    >
+      {children}
+    </PaperText>
   );
 }
 
