@@ -1,6 +1,6 @@
 import { CommonActions } from '@react-navigation/native';
-import { Fragment, type ReactElement } from 'react';
-import { Pressable, ScrollView } from 'react-native';
+import { Fragment, useEffect, useRef, type ReactElement } from 'react';
+import { Pressable, ScrollView, View } from 'react-native';
 import { Mark } from '@/components/auth/Mark';
 import { CountBadge, formatBadgeLabel } from '@/components/common/CountBadge';
 import { Icon, type IconName } from '@/components/common/Icon';
@@ -24,41 +24,53 @@ export function SideRail({ current }: { current?: string }): ReactElement {
   const styles = useStyles();
   const { brand } = usePalette();
   const screens = useScreens();
+
+  // After each navigation the next Tab press reaches the screen's first control, not the remaining links.
+  const endOfRail = useRef<View>(null);
+  useEffect(() => endOfRail.current?.focus(), [current]);
   const home = useHome();
 
   return (
-    <ScrollView role="navigation" aria-label="Main" style={styles.rail} contentContainerStyle={styles.links}>
-      <Inline gap={6} style={styles.brand}>
-        <Mark size={30} color={brand} />
-        <Text variant="title">Lanyard</Text>
-      </Inline>
-      {TABS.map(({ name, icon }) => (
-        <RailLink
-          key={name}
-          label={name}
-          icon={icon}
-          isCurrent={name === current}
-          onPress={() => screens.navigate('Tabs', { screen: name }, { pop: true })}
-        />
-      ))}
-      {tilesFor(home.user).map(({ title, tiles }) => (
-        <Fragment key={title}>
-          <Text variant="capitals" ink="muted" style={styles.section}>
-            {title}
-          </Text>
-          {tiles.map(({ screen, label, emblem, count }) => (
-            <RailLink
-              key={screen}
-              label={label}
-              icon={emblem.icon}
-              count={count?.(home)}
-              isCurrent={getRootSegment(screen) === getRootSegment(current)}
-              onPress={() => screens.dispatch(CommonActions.navigate(screen, undefined, { pop: true }))}
-            />
-          ))}
-        </Fragment>
-      ))}
-    </ScrollView>
+    <>
+      <ScrollView
+        role="navigation"
+        aria-label="Main"
+        style={styles.rail}
+        contentContainerStyle={styles.links}
+      >
+        <Inline gap={6} style={styles.brand}>
+          <Mark size={30} color={brand} />
+          <Text variant="title">Lanyard</Text>
+        </Inline>
+        {TABS.map(({ name, icon }) => (
+          <RailLink
+            key={name}
+            label={name}
+            icon={icon}
+            isCurrent={name === current}
+            onPress={() => screens.navigate('Tabs', { screen: name }, { pop: true })}
+          />
+        ))}
+        {tilesFor(home.user).map(({ title, tiles }) => (
+          <Fragment key={title}>
+            <Text variant="capitals" ink="muted" style={styles.section}>
+              {title}
+            </Text>
+            {tiles.map(({ screen, label, emblem, count }) => (
+              <RailLink
+                key={screen}
+                label={label}
+                icon={emblem.icon}
+                count={count?.(home)}
+                isCurrent={getRootSegment(screen) === getRootSegment(current)}
+                onPress={() => screens.dispatch(CommonActions.navigate(screen, undefined, { pop: true }))}
+              />
+            ))}
+          </Fragment>
+        ))}
+      </ScrollView>
+      <View ref={endOfRail} tabIndex={-1} style={styles.focusTarget} />
+    </>
   );
 }
 
@@ -99,6 +111,7 @@ const useStyles = themed(({ border, card, field }) => ({
     borderColor: border,
     backgroundColor: card,
   },
+  focusTarget: { outlineStyle: 'solid', outlineWidth: 0 },
   links: { padding: 8 },
   brand: { height: TOUCH, marginBottom: 8, paddingHorizontal: 6 },
   section: { paddingHorizontal: 12, paddingTop: 16, paddingBottom: 4 },
