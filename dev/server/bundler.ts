@@ -24,6 +24,7 @@ export async function serveApp(
         ...process.env,
         BROWSER: 'none',
         EXPO_OFFLINE: '1',
+        EXPO_NO_METRO_LAZY: '1',
         EXPO_NO_TELEMETRY: '1',
         EXPO_NO_WEB_SETUP: '0',
         EXPO_UNSTABLE_HEADLESS: '1',

@@ -2,7 +2,6 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import { hide as hideSplash } from 'expo-splash-screen';
 import { useEffect, type ComponentType, type ReactElement } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { CrashGuard } from '@/components/common/CrashGuard';
 import { ICON_FONT } from '@/components/common/Icon';
@@ -14,6 +13,7 @@ import { removeConfidentialPhotos } from '@/services/form-photos';
 import { restoreSession, useSession } from '@/stores/session';
 import { FONT_FILES } from '@/theme/type';
 import { Gate } from './Gate';
+import { loadDeferredBundle } from './navigation/DeferredScreens';
 import { Themed } from './Themed';
 
 /** Builds the app on the device services that an entry point hands in. */
@@ -31,19 +31,19 @@ function App(): ReactElement {
   const [hasFonts, fontError] = useFonts({ ...FONT_FILES, ...ICON_FONT });
   const isReady = useSession(({ phase }) => phase !== 'starting') && (hasFonts || !!fontError);
   useEffect(() => {
-    if (isReady) hideSplash();
+    if (!isReady) return;
+    hideSplash();
+    void loadDeferredBundle();
   }, [isReady]);
 
   return (
-    <GestureHandlerRootView>
-      <SafeAreaProvider>
-        <QueryClientProvider client={queryClient}>
-          <Themed>
-            <CrashGuard>{isReady && <Gate />}</CrashGuard>
-            <ToastHost />
-          </Themed>
-        </QueryClientProvider>
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
+    <SafeAreaProvider>
+      <QueryClientProvider client={queryClient}>
+        <Themed>
+          <CrashGuard>{isReady && <Gate />}</CrashGuard>
+          <ToastHost />
+        </Themed>
+      </QueryClientProvider>
+    </SafeAreaProvider>
   );
 }

@@ -1,5 +1,5 @@
 import type { Theme } from '@react-navigation/native';
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { configureFonts, DefaultTheme, type MD3Theme } from 'react-native-paper';
 import { RADIUS } from './metrics';
 import type { Palette } from './palette';
 import { FONTS } from './type';
@@ -8,14 +8,15 @@ const paperFonts = configureFonts({
   config: { fontFamily: FONTS.regular, fontWeight: 'normal', letterSpacing: 0 },
 });
 
+/** Extends `DefaultTheme`: Paper's Babel plugin has no mapping for `MD3DarkTheme`, so it bundles all of Paper. */
 export function paperTheme(palette: Palette): MD3Theme {
-  const base = palette.scheme === 'dark' ? MD3DarkTheme : MD3LightTheme;
   return {
-    ...base,
+    ...DefaultTheme,
+    dark: palette.scheme === 'dark',
     roundness: RADIUS,
     fonts: paperFonts,
     colors: {
-      ...base.colors,
+      ...DefaultTheme.colors,
       primary: palette.accent,
       onPrimary: palette.onAccent,
       background: palette.page,

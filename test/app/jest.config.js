@@ -12,7 +12,11 @@ function project(platform) {
   const caller = { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true };
   const babel = (isNodeModule) => [
     'babel-jest',
-    { presets: ['babel-preset-expo'], caller: { ...caller, isNodeModule } },
+    {
+      presets: ['babel-preset-expo'],
+      plugins: ['@babel/plugin-transform-dynamic-import'],
+      caller: { ...caller, isNodeModule },
+    },
   ];
   return {
     displayName: platform,

@@ -3,6 +3,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { createApp } from '@/app/App';
+// Jest compiles a module on its first import. Importing this here keeps that time out of the first test.
+import '@/app/navigation/deferred-bundle';
 import { standInDevice } from './device';
 
 /** Starts the whole app on the device as it was left, by a deep link to `path`. */

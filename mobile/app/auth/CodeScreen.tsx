@@ -1,6 +1,7 @@
 import { CODE_LENGTH } from '@lanyard/core/rules/sign-in';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { BackHandler, Platform, StyleSheet } from 'react-native';
+import { DeferredLockedDraftScreen } from '@/app/navigation/DeferredScreens';
 import { CodeForm } from '@/components/auth/CodeForm';
 import { Button } from '@/components/common/Button';
 import { Stack } from '@/components/common/Layout';
@@ -14,7 +15,6 @@ import { requestCode } from '@/hooks/sign-in';
 import { useTask } from '@/hooks/task';
 import { useIsOnline } from '@/stores/connection';
 import { awaitCode, useSession } from '@/stores/session';
-import { LockedDraftScreen } from './LockedDraftScreen';
 
 export function CodeScreen(): ReactElement {
   const { challenge, phase } = useSession();
@@ -33,7 +33,7 @@ export function CodeScreen(): ReactElement {
     return () => back.remove();
   }, [isDrafting, phase]);
 
-  if (isDrafting) return <LockedDraftScreen onClose={() => setDrafting(false)} />;
+  if (isDrafting) return <DeferredLockedDraftScreen onClose={() => setDrafting(false)} />;
   return (
     <SafeScreen>
       <Page>

@@ -9,7 +9,6 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AdminSettingsScreen } from '@/app/admin/AdminSettingsScreen';
 import { CrashGuard } from '@/components/common/CrashGuard';
 import { Stack } from '@/components/common/Layout';
 import { OverlayScope } from '@/components/common/Overlay';
@@ -23,8 +22,9 @@ import { getPendingDeepLink, subscribeToDeepLinks } from '@/services/deep-links'
 import { device } from '@/services/device';
 import { usePalette } from '@/theme';
 import { navigationTheme } from '@/theme/libraries';
+import { DeferredFeatureScreen } from './DeferredScreens';
 import { ADMIN_SETTINGS, FEATURE_SCREENS, mayOpen } from './features';
-import type { Screen, ScreenName, StackParams } from './screens';
+import type { FeatureScreenName, Screen, StackParams } from './screens';
 import { SideRail } from './SideRail';
 import { TabNavigator } from './TabNavigator';
 
@@ -32,8 +32,8 @@ const Root = createNativeStackNavigator<StackParams>();
 
 export const SCREENS = Object.entries({
   ...FEATURE_SCREENS,
-  AdminSettings: { ...ADMIN_SETTINGS, component: AdminSettingsScreen },
-}) as [ScreenName, Screen][];
+  AdminSettings: ADMIN_SETTINGS,
+}) as [FeatureScreenName, Screen][];
 
 const LINKING: Omit<LinkingOptions<StackParams>, 'prefixes'> = {
   getInitialURL: getPendingDeepLink,
@@ -65,11 +65,11 @@ export function Navigator(): ReactElement {
           component={TabNavigator}
           layout={({ children }) => <ScreenOverlayScope>{children}</ScreenOverlayScope>}
         />
-        {SCREENS.filter(([, screen]) => mayOpen(user, screen)).map(([name, { title, component }]) => (
+        {SCREENS.filter(([, screen]) => mayOpen(user, screen)).map(([name, { title }]) => (
           <Root.Screen
             key={name}
             name={name}
-            component={component}
+            component={DeferredFeatureScreen}
             options={{ title }}
             layout={({ navigation, children }) => (
               <SafeScreen>

@@ -2,7 +2,6 @@ import type { Home } from '@lanyard/core/api/home';
 import type { Role } from '@lanyard/core/rules/people';
 import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { ComponentType } from 'react';
 import type { Emblem } from '@/components/common/Well';
 
 export type TabParams = Record<'Home' | 'Requests' | 'Profile', undefined>;
@@ -14,16 +13,17 @@ export interface ScreenParams {
 }
 
 export type ScreenName = keyof ScreenParams;
+export type FeatureScreenName = Exclude<ScreenName, 'Tabs'>;
 export type StackParams = { [Name in ScreenName]: ScreenParams[Name] };
 export type ScreenProps<Name extends ScreenName> = NativeStackScreenProps<StackParams, Name>;
 
-export interface Screen<Name extends ScreenName = ScreenName> {
+/** A screen's metadata. Its component is registered in `FeatureScreen.tsx`, outside the entry bundle. */
+export interface Screen {
   /** Its address in a browser and in a deep link. */
   path: string;
   title: string;
   /** Left out, it is open to all staff. */
   roles?: readonly Role[];
-  component: ComponentType<ScreenProps<Name>>;
 }
 
 /** A way into a screen. It shows for those whose roles open that screen. */
@@ -55,7 +55,7 @@ export interface SettingsRow extends Entrance {
 
 /** What a feature adds to the app: screens, tiles on Home, and rows in Admin settings. */
 export interface Feature {
-  screens: { [Name in ScreenName]?: Screen<Name> };
+  screens: Partial<Record<ScreenName, Screen>>;
   tiles?: Tile[];
   settings?: SettingsRow[];
 }

@@ -6,7 +6,8 @@ import { Loading } from '@/components/common/Loading';
 import { Page } from '@/components/common/Page';
 import { Row } from '@/components/common/Row';
 import { Heading } from '@/components/common/Section';
-import { Well, type Emblem } from '@/components/common/Well';
+import { Well } from '@/components/common/Well';
+import { HOLIDAY_EMBLEM } from '@/components/leave/emblems';
 import { HolidayList } from '@/components/leave/HolidayList';
 import { LeaveBalanceCard } from '@/components/leave/LeaveBalanceCard';
 import { LeaveForm } from '@/components/leave/LeaveForm';
@@ -14,8 +15,6 @@ import { YearSwitcher } from '@/components/leave/YearSwitcher';
 import { MyRequestList } from '@/components/requests/MyRequestList';
 import { useToday } from '@/hooks/home';
 import { useHolidays, useLeaveBalances, useThisYear } from '@/hooks/leave';
-
-export const HOLIDAY_EMBLEM: Emblem = { icon: 'sunny', hue: 'amber' };
 
 export function LeaveScreen(): ReactElement {
   const screens = useScreens();

@@ -1,18 +1,5 @@
 import { ADMIN } from '@lanyard/core/api/route';
 import type { Need } from '@lanyard/core/rules/people';
-import { ActingManagersScreen, NewActingManagerScreen } from '@/app/admin/ActingManagerScreens';
-import { AuditLogScreen } from '@/app/admin/AuditLogScreen';
-import { ChecklistScreen, StrandedRequestsScreen } from '@/app/admin/ChecklistScreens';
-import {
-  EditPersonScreen,
-  LeaverScreen,
-  NewPersonScreen,
-  PeopleScreen,
-  PeopleWithoutScreen,
-  PersonScreen,
-} from '@/app/admin/PeopleScreens';
-import { PolicyScreen } from '@/app/admin/PolicyScreen';
-import { EditSiteScreen, NewSiteScreen, SitesScreen } from '@/app/admin/SiteScreens';
 import type { Feature } from '../screens';
 
 declare module '../screens' {
@@ -39,41 +26,21 @@ const roles = ADMIN;
 
 export const admin: Feature = {
   screens: {
-    Checklist: { path: 'admin/checklist', title: 'Set-up checklist', roles, component: ChecklistScreen },
-    StrandedRequests: {
-      path: 'admin/checklist/requests',
-      title: 'Without an approver',
-      roles,
-      component: StrandedRequestsScreen,
-    },
-    PeopleWithout: {
-      path: 'admin/checklist/without/:need',
-      title: 'Still to set up',
-      roles,
-      component: PeopleWithoutScreen,
-    },
-    People: { path: 'admin/people', title: 'People', roles, component: PeopleScreen },
-    NewPerson: { path: 'admin/people/new', title: 'New person', roles, component: NewPersonScreen },
-    Person: { path: 'admin/people/:id', title: 'Person', roles, component: PersonScreen },
-    EditPerson: { path: 'admin/people/:id/edit', title: 'Edit person', roles, component: EditPersonScreen },
-    Leaver: { path: 'admin/people/:id/leaving', title: 'Leaver', roles, component: LeaverScreen },
-    ActingManagers: {
-      path: 'admin/acting',
-      title: 'Acting managers',
-      roles,
-      component: ActingManagersScreen,
-    },
-    NewActingManager: {
-      path: 'admin/acting/new',
-      title: 'New acting manager',
-      roles,
-      component: NewActingManagerScreen,
-    },
-    Sites: { path: 'admin/sites', title: 'Sites', roles, component: SitesScreen },
-    NewSite: { path: 'admin/sites/new', title: 'New site', roles, component: NewSiteScreen },
-    EditSite: { path: 'admin/sites/:id', title: 'Edit site', roles, component: EditSiteScreen },
-    Policy: { path: 'admin/policy', title: 'Limits and support', roles, component: PolicyScreen },
-    AuditLog: { path: 'admin/audit', title: 'Audit log', roles, component: AuditLogScreen },
+    Checklist: { path: 'admin/checklist', title: 'Set-up checklist', roles },
+    StrandedRequests: { path: 'admin/checklist/requests', title: 'Without an approver', roles },
+    PeopleWithout: { path: 'admin/checklist/without/:need', title: 'Still to set up', roles },
+    People: { path: 'admin/people', title: 'People', roles },
+    NewPerson: { path: 'admin/people/new', title: 'New person', roles },
+    Person: { path: 'admin/people/:id', title: 'Person', roles },
+    EditPerson: { path: 'admin/people/:id/edit', title: 'Edit person', roles },
+    Leaver: { path: 'admin/people/:id/leaving', title: 'Leaver', roles },
+    ActingManagers: { path: 'admin/acting', title: 'Acting managers', roles },
+    NewActingManager: { path: 'admin/acting/new', title: 'New acting manager', roles },
+    Sites: { path: 'admin/sites', title: 'Sites', roles },
+    NewSite: { path: 'admin/sites/new', title: 'New site', roles },
+    EditSite: { path: 'admin/sites/:id', title: 'Edit site', roles },
+    Policy: { path: 'admin/policy', title: 'Limits and support', roles },
+    AuditLog: { path: 'admin/audit', title: 'Audit log', roles },
   },
   tiles: [
     {

@@ -1,6 +1,4 @@
 import { DECIDERS, type Target } from '@lanyard/core/api/requests';
-import { ApprovalsScreen } from '@/app/approver/ApprovalsScreen';
-import { RequestScreen } from '@/app/staff/RequestScreen';
 import type { InboxFilter } from '@/hooks/approvals';
 import type { Feature } from '../screens';
 
@@ -14,8 +12,8 @@ declare module '../screens' {
 
 export const approvals: Feature = {
   screens: {
-    Approvals: { path: 'approvals', title: 'Approvals', roles: DECIDERS, component: ApprovalsScreen },
-    Request: { path: 'requests/:targetType/:id', title: 'Request', component: RequestScreen },
+    Approvals: { path: 'approvals', title: 'Approvals', roles: DECIDERS },
+    Request: { path: 'requests/:targetType/:id', title: 'Request' },
   },
   tiles: [
     {

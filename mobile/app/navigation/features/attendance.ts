@@ -1,5 +1,3 @@
-import { AttendanceRecordScreen, MissedDayScreen, RealEndScreen } from '@/app/staff/AttendanceScreens';
-import { ClockScreen } from '@/app/staff/ClockScreen';
 import type { Feature } from '../screens';
 
 declare module '../screens' {
@@ -13,14 +11,10 @@ declare module '../screens' {
 
 export const attendance: Feature = {
   screens: {
-    Clock: { path: 'clock', title: 'Clock-in', component: ClockScreen },
-    MissedDay: { path: 'clock/missed-day', title: 'Missed day', component: MissedDayScreen },
-    AttendanceRecord: {
-      path: 'attendance/:id',
-      title: 'Attendance record',
-      component: AttendanceRecordScreen,
-    },
-    RealEnd: { path: 'attendance/:id/correct', title: 'Missed clock-out', component: RealEndScreen },
+    Clock: { path: 'clock', title: 'Clock-in' },
+    MissedDay: { path: 'clock/missed-day', title: 'Missed day' },
+    AttendanceRecord: { path: 'attendance/:id', title: 'Attendance record' },
+    RealEnd: { path: 'attendance/:id/correct', title: 'Missed clock-out' },
   },
   tiles: [
     { section: 'My work', label: 'Clock-in', screen: 'Clock', emblem: { icon: 'location', hue: 'blue' } },

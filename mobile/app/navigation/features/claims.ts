@@ -1,5 +1,3 @@
-import { ClaimDraftScreen, NewClaimScreen } from '@/app/staff/ClaimFormScreens';
-import { ClaimsScreen } from '@/app/staff/ClaimsScreen';
 import { KIND_LOOKS } from '@/components/requests/kinds';
 import type { Feature } from '../screens';
 
@@ -13,9 +11,9 @@ declare module '../screens' {
 
 export const claims: Feature = {
   screens: {
-    Claims: { path: 'claims', title: 'Claims', component: ClaimsScreen },
-    NewClaim: { path: 'claims/new', title: 'New claim', component: NewClaimScreen },
-    ClaimDraft: { path: 'claims/:id', title: 'Draft claim', component: ClaimDraftScreen },
+    Claims: { path: 'claims', title: 'Claims' },
+    NewClaim: { path: 'claims/new', title: 'New claim' },
+    ClaimDraft: { path: 'claims/:id', title: 'Draft claim' },
   },
   tiles: [{ section: 'My work', label: 'Claims', screen: 'Claims', emblem: KIND_LOOKS.claim.emblem }],
 };

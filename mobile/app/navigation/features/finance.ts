@@ -1,8 +1,5 @@
 import { FINANCE } from '@lanyard/core/api/route';
 import { EXPORTERS } from '@lanyard/core/rules/exports';
-import { ExportsScreen } from '@/app/approver/ExportsScreen';
-import { PaymentRunScreen } from '@/app/approver/PaymentRunScreen';
-import { PayoutsScreen } from '@/app/approver/PayoutsScreen';
 import type { Feature } from '../screens';
 
 declare module '../screens' {
@@ -15,14 +12,9 @@ declare module '../screens' {
 
 export const finance: Feature = {
   screens: {
-    Payouts: { path: 'payouts', title: 'Payouts', roles: FINANCE, component: PayoutsScreen },
-    PaymentRun: {
-      path: 'payouts/runs/:id',
-      title: 'Payment run',
-      roles: FINANCE,
-      component: PaymentRunScreen,
-    },
-    Exports: { path: 'exports', title: 'Exports', roles: EXPORTERS, component: ExportsScreen },
+    Payouts: { path: 'payouts', title: 'Payouts', roles: FINANCE },
+    PaymentRun: { path: 'payouts/runs/:id', title: 'Payment run', roles: FINANCE },
+    Exports: { path: 'exports', title: 'Exports', roles: EXPORTERS },
   },
   tiles: [
     { section: 'Company', label: 'Payouts', screen: 'Payouts', emblem: { icon: 'cash', hue: 'green' } },

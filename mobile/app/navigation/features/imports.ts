@@ -1,6 +1,5 @@
 import { ADMIN } from '@lanyard/core/api/route';
 import type { ImportKind } from '@lanyard/core/rules/imports';
-import { ImportScreen } from '@/app/admin/ImportScreen';
 import type { Feature } from '../screens';
 
 declare module '../screens' {
@@ -10,7 +9,7 @@ declare module '../screens' {
 }
 
 export const imports: Feature = {
-  screens: { Import: { path: 'admin/import', title: 'Import', roles: ADMIN, component: ImportScreen } },
+  screens: { Import: { path: 'admin/import', title: 'Import', roles: ADMIN } },
   settings: [
     {
       group: 'Getting started',

@@ -1,11 +1,3 @@
-import {
-  EditLeadScreen,
-  EditMeetingScreen,
-  LeadScreen,
-  LeadsScreen,
-  NewLeadScreen,
-  NewMeetingScreen,
-} from '@/app/staff/LeadScreens';
 import { LEADS_EMBLEM } from '@/components/leads/stages';
 import type { Feature } from '../screens';
 
@@ -22,16 +14,12 @@ declare module '../screens' {
 
 export const leads: Feature = {
   screens: {
-    Leads: { path: 'leads', title: 'Leads', component: LeadsScreen },
-    NewLead: { path: 'leads/new', title: 'New lead', component: NewLeadScreen },
-    Lead: { path: 'leads/:id', title: 'Lead', component: LeadScreen },
-    EditLead: { path: 'leads/:id/edit', title: 'Edit lead', component: EditLeadScreen },
-    NewMeeting: {
-      path: 'leads/:leadId/meetings/new',
-      title: 'Schedule meeting',
-      component: NewMeetingScreen,
-    },
-    EditMeeting: { path: 'leads/:leadId/meetings/:id', title: 'Edit meeting', component: EditMeetingScreen },
+    Leads: { path: 'leads', title: 'Leads' },
+    NewLead: { path: 'leads/new', title: 'New lead' },
+    Lead: { path: 'leads/:id', title: 'Lead' },
+    EditLead: { path: 'leads/:id/edit', title: 'Edit lead' },
+    NewMeeting: { path: 'leads/:leadId/meetings/new', title: 'Schedule meeting' },
+    EditMeeting: { path: 'leads/:leadId/meetings/:id', title: 'Edit meeting' },
   },
   tiles: [{ section: 'My work', label: 'Leads', screen: 'Leads', emblem: LEADS_EMBLEM }],
 };

@@ -1,11 +1,5 @@
 import { ADMIN } from '@lanyard/core/api/route';
-import { EntitlementsScreen } from '@/app/admin/EntitlementsScreen';
-import { AdminHolidaysScreen, NewHolidayScreen } from '@/app/admin/HolidayScreens';
-import { LeaveTypeScreen, LeaveTypesScreen, NewLeaveTypeScreen } from '@/app/admin/LeaveTypeScreens';
-import { SetEntitlementScreen } from '@/app/admin/SetEntitlementScreen';
-import { YearEndCarryOverScreen, YearEndCopyScreen } from '@/app/admin/YearEndPreviewScreens';
-import { YearEndScreen } from '@/app/admin/YearEndScreen';
-import { HOLIDAY_EMBLEM, HolidaysScreen, LeaveScreen, NewLeaveScreen } from '@/app/staff/LeaveScreens';
+import { HOLIDAY_EMBLEM } from '@/components/leave/emblems';
 import { KIND_LOOKS } from '@/components/requests/kinds';
 import type { Feature } from '../screens';
 
@@ -31,44 +25,19 @@ const roles = ADMIN;
 
 export const leave: Feature = {
   screens: {
-    Leave: { path: 'leave', title: 'Leave', component: LeaveScreen },
-    NewLeave: { path: 'leave/new', title: 'Request leave', component: NewLeaveScreen },
-    Holidays: { path: 'leave/holidays', title: 'Company holidays', component: HolidaysScreen },
-    LeaveTypes: { path: 'admin/leave-types', title: 'Leave types', roles, component: LeaveTypesScreen },
-    NewLeaveType: {
-      path: 'admin/leave-types/new',
-      title: 'New leave type',
-      roles,
-      component: NewLeaveTypeScreen,
-    },
-    LeaveType: { path: 'admin/leave-types/:id', title: 'Edit leave type', roles, component: LeaveTypeScreen },
-    Entitlements: { path: 'admin/entitlements', title: 'Entitlements', roles, component: EntitlementsScreen },
-    SetEntitlement: {
-      path: 'admin/entitlements/:year/:leaveTypeId',
-      title: 'Set entitlement',
-      roles,
-      component: SetEntitlementScreen,
-    },
-    AdminHolidays: {
-      path: 'admin/holidays',
-      title: 'Company holidays',
-      roles,
-      component: AdminHolidaysScreen,
-    },
-    NewHoliday: { path: 'admin/holidays/new', title: 'New holiday', roles, component: NewHolidayScreen },
-    YearEnd: { path: 'admin/year-end', title: 'Year end', roles, component: YearEndScreen },
-    YearEndCopy: {
-      path: 'admin/year-end/:year/copy',
-      title: 'Copy entitlements',
-      roles,
-      component: YearEndCopyScreen,
-    },
-    YearEndCarryOver: {
-      path: 'admin/year-end/:year/carry-over',
-      title: 'Carry over',
-      roles,
-      component: YearEndCarryOverScreen,
-    },
+    Leave: { path: 'leave', title: 'Leave' },
+    NewLeave: { path: 'leave/new', title: 'Request leave' },
+    Holidays: { path: 'leave/holidays', title: 'Company holidays' },
+    LeaveTypes: { path: 'admin/leave-types', title: 'Leave types', roles },
+    NewLeaveType: { path: 'admin/leave-types/new', title: 'New leave type', roles },
+    LeaveType: { path: 'admin/leave-types/:id', title: 'Edit leave type', roles },
+    Entitlements: { path: 'admin/entitlements', title: 'Entitlements', roles },
+    SetEntitlement: { path: 'admin/entitlements/:year/:leaveTypeId', title: 'Set entitlement', roles },
+    AdminHolidays: { path: 'admin/holidays', title: 'Company holidays', roles },
+    NewHoliday: { path: 'admin/holidays/new', title: 'New holiday', roles },
+    YearEnd: { path: 'admin/year-end', title: 'Year end', roles },
+    YearEndCopy: { path: 'admin/year-end/:year/copy', title: 'Copy entitlements', roles },
+    YearEndCarryOver: { path: 'admin/year-end/:year/carry-over', title: 'Carry over', roles },
   },
   tiles: [{ section: 'My work', label: 'Leave', screen: 'Leave', emblem: KIND_LOOKS.leave.emblem }],
   settings: [

@@ -1,4 +1,3 @@
-import { MedicalScreen, NewMedicalScreen } from '@/app/staff/MedicalScreens';
 import { KIND_LOOKS } from '@/components/requests/kinds';
 import type { Feature } from '../screens';
 
@@ -11,8 +10,8 @@ declare module '../screens' {
 
 export const medical: Feature = {
   screens: {
-    Medical: { path: 'medical', title: 'Medical funds', component: MedicalScreen },
-    NewMedical: { path: 'medical/new', title: 'Request medical funds', component: NewMedicalScreen },
+    Medical: { path: 'medical', title: 'Medical funds' },
+    NewMedical: { path: 'medical/new', title: 'Request medical funds' },
   },
   tiles: [{ section: 'My work', label: 'Medical', screen: 'Medical', emblem: KIND_LOOKS.medical.emblem }],
 };

@@ -1,4 +1,3 @@
-import { NewOvertimeScreen, OvertimeScreen } from '@/app/staff/OvertimeScreens';
 import { KIND_LOOKS } from '@/components/requests/kinds';
 import type { Feature } from '../screens';
 
@@ -11,8 +10,8 @@ declare module '../screens' {
 
 export const overtime: Feature = {
   screens: {
-    Overtime: { path: 'overtime', title: 'Overtime', component: OvertimeScreen },
-    NewOvertime: { path: 'overtime/new', title: 'Request overtime', component: NewOvertimeScreen },
+    Overtime: { path: 'overtime', title: 'Overtime' },
+    NewOvertime: { path: 'overtime/new', title: 'Request overtime' },
   },
   tiles: [{ section: 'My work', label: 'Overtime', screen: 'Overtime', emblem: KIND_LOOKS.overtime.emblem }],
 };

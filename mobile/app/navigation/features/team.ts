@@ -1,5 +1,4 @@
 import { MANAGERS } from '@lanyard/core/api/team';
-import { TeamMemberScreen, TeamScreen } from '@/app/approver/TeamScreens';
 import type { Feature } from '../screens';
 
 declare module '../screens' {
@@ -11,8 +10,8 @@ declare module '../screens' {
 
 export const team: Feature = {
   screens: {
-    Team: { path: 'team', title: 'My team', roles: MANAGERS, component: TeamScreen },
-    TeamMember: { path: 'team/:id', title: 'Attendance', roles: MANAGERS, component: TeamMemberScreen },
+    Team: { path: 'team', title: 'My team', roles: MANAGERS },
+    TeamMember: { path: 'team/:id', title: 'Attendance', roles: MANAGERS },
   },
   tiles: [
     {

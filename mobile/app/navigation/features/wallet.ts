@@ -1,4 +1,3 @@
-import { WalletScreen, WithdrawScreen } from '@/app/staff/WalletScreens';
 import { KIND_LOOKS } from '@/components/requests/kinds';
 import type { Feature } from '../screens';
 
@@ -11,8 +10,8 @@ declare module '../screens' {
 
 export const wallet: Feature = {
   screens: {
-    Wallet: { path: 'wallet', title: 'Wallet', component: WalletScreen },
-    Withdraw: { path: 'wallet/withdraw', title: 'Withdraw', component: WithdrawScreen },
+    Wallet: { path: 'wallet', title: 'Wallet' },
+    Withdraw: { path: 'wallet/withdraw', title: 'Withdraw' },
   },
   tiles: [{ section: 'My work', label: 'Wallet', screen: 'Wallet', emblem: KIND_LOOKS.withdrawal.emblem }],
 };
