@@ -1,4 +1,5 @@
 import { dayOf, shiftDay, yearOf } from '@lanyard/core/rules/calendar';
+import type { TargetType } from '@lanyard/core/rules/kinds';
 import type { Client } from '../server/client';
 
 export type UserName = 'staff' | 'manager' | 'finance' | 'admin';
@@ -6,7 +7,7 @@ type ApiClient = Pick<Client, 'call'> & { id: string };
 
 function findItem<Item>({ items }: { items: Item[] }, fields: Partial<Item>): Item {
   const item = items.find((candidate) =>
-    Object.entries(fields).every(([key, value]) => candidate[key] === value),
+    Object.entries(fields).every(([key, value]) => candidate[key as keyof Item] === value),
   );
   if (!item) throw new Error(`No item in the demo company matches ${JSON.stringify(fields)}`);
   return item;
@@ -32,7 +33,7 @@ async function prepareStaffParams(staff: ApiClient, today: string) {
 
 async function prepareManagerParams(manager: ApiClient) {
   const inbox = await manager.call('listApprovals');
-  const findRequestId = (targetType, requesterName) =>
+  const findRequestId = (targetType: TargetType, requesterName: string) =>
     findItem(inbox, { targetType, requesterName }).targetId;
   return {
     inboxClaimId: findRequestId('claim', 'Demo Electrician'),
