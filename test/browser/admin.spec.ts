@@ -135,6 +135,25 @@ test('the checklist leads from three requests without an approver to their fix',
   await phone.sees('Every request has an approver');
 });
 
+test('the checklist leads from a person without an entitlement to their own form', async ({
+  admin,
+  phoneOf,
+}) => {
+  const phone = await phoneOf(admin, '/admin/checklist');
+  await phone.tap(/^1 person without a leave entitlement/);
+  await phone.tap(/^Office Admin/);
+  await phone.type('Days', '14');
+  await phone.tap('Save');
+  await phone.sees('14 days set for Office Admin');
+  await phone.sees('Nothing is left to do here');
+});
+
+test('the checklist leads from people without a manager to the people import', async ({ admin, phoneOf }) => {
+  const phone = await phoneOf(admin, '/admin/checklist/without/manager');
+  await phone.tap(/^Import from a file/);
+  await phone.sees('one row for each person. A user export');
+});
+
 test('a site is placed by a pasted position, assigned, and moved to where I am', async ({
   admin,
   team,
@@ -214,10 +233,9 @@ test.describe('a new company', () => {
     await desk.sees('The limits are set');
     await desk.tap(/^2 people without a leave entitlement/);
     await desk.tap(/^New Starter/);
-    await desk.tap('Set for everyone');
     await desk.type('Days', '14');
     await desk.tap('Save');
-    await expect(desk.control('Set for everyone')).toBeVisible();
+    await desk.sees('14 days set for New Starter');
 
     const starter = await phoneOf(null);
     await signInThroughScreens(starter, company, { displayName: 'New Starter', phone: '+12015550101' });

@@ -3,17 +3,20 @@ import { useState, type ReactElement } from 'react';
 import { useScreens, type ScreenProps } from '@/app/navigation/screens';
 import { Button } from '@/components/common/Button';
 import type { EmptyProps } from '@/components/common/EmptyState';
+import { Stack } from '@/components/common/Layout';
 import { ListPage } from '@/components/common/ListPage';
 import { Notice } from '@/components/common/Notice';
 import { Page } from '@/components/common/Page';
 import { Tabs } from '@/components/common/Tabs';
 import { SearchBox } from '@/components/form/SearchBox';
+import { ImportRow } from '@/components/leave/ImportRow';
 import { LeaverForm } from '@/components/people/LeaverForm';
 import { AccessNotice, PersonAccess } from '@/components/people/PersonAccess';
 import { PersonFacts } from '@/components/people/PersonFacts';
 import { PersonForm } from '@/components/people/PersonForm';
 import { PersonRow } from '@/components/people/PersonRow';
 import { UNSTORED, usePeople, usePerson } from '@/hooks/administration';
+import { useLeaveTypes, useThisYear } from '@/hooks/leave';
 import { useAnswer } from '@/hooks/server';
 
 const STATUSES = [
@@ -60,23 +63,37 @@ export function PeopleScreen(): ReactElement {
   );
 }
 
-/** One line of the checklist, opened: each row leads to where the missing thing is filled in. */
+/** Lists the active people who lack `need`. Each row opens the form that sets it for that person. */
 export function PeopleWithoutScreen({ route }: ScreenProps<'PeopleWithout'>): ReactElement {
   const screens = useScreens();
   const need = NEEDS.find((known) => known === route.params.need) ?? 'phone';
   const { thing, without } = NEED_WORDS[need];
-  const fix = (id: string): void =>
-    need === 'entitlement' ? screens.navigate('Entitlements') : screens.navigate('EditPerson', { id });
   const people = usePeople({ without: need, status: 'active' });
+  const leaveTypes = useLeaveTypes();
+  const year = String(useThisYear());
+  const leaveTypeId = leaveTypes.items[0]?.id;
+  if (!leaveTypeId) return <Page source={leaveTypes} />;
+
+  const isEntitlement = need === 'entitlement';
+  const openForm = (userId: string): void =>
+    isEntitlement
+      ? screens.navigate('SetEntitlement', { year, leaveTypeId, userId })
+      : screens.navigate('EditPerson', { id: userId });
   return (
     <ListPage
       width="full"
       source={people}
       keyOf={({ id }) => id}
-      row={(person) => <PersonRow person={person} onPress={() => fix(person.id)} />}
+      row={(person) => <PersonRow person={person} onPress={() => openForm(person.id)} />}
       header={
         people.items.length > 0 && (
-          <Notice tone="pending" message={`These people are without ${thing}. ${without}.`} />
+          <Stack gap={8}>
+            <Notice tone="pending" message={`These people are without ${thing}. ${without}.`} />
+            <ImportRow
+              kind={isEntitlement ? 'entitlements' : 'people'}
+              hint="Fill this in for many people at once"
+            />
+          </Stack>
         )
       }
       empty={{

@@ -1,9 +1,10 @@
+import type { ImportKind } from '@lanyard/core/rules/imports';
 import type { ReactElement } from 'react';
 import { useScreens } from '@/app/navigation/screens';
 import { Row } from '@/components/common/Row';
 import { Well } from '@/components/common/Well';
 
-export function ImportRow({ kind, hint }: { kind: 'entitlements' | 'holidays'; hint: string }): ReactElement {
+export function ImportRow({ kind, hint }: { kind: ImportKind; hint: string }): ReactElement {
   const screens = useScreens();
   return (
     <Row
