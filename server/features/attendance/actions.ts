@@ -9,7 +9,7 @@ import {
   NOT_CLOCKED_IN,
   NOT_MY_SITE,
 } from '@lanyard/core/rules/attendance';
-import { dayOf, shiftDay } from '@lanyard/core/rules/calendar';
+import { shiftDay } from '@lanyard/core/rules/calendar';
 import { checkGeofence, measure, metresBetween } from '@lanyard/core/rules/geofence';
 import { enforce, found, NOT_FOUND, Refused } from '@lanyard/core/rules/refusal';
 import { v7 as newId } from 'uuid';
@@ -83,11 +83,6 @@ export async function historyOf(call: Call, userId: string, page: PageQuery): Pr
 
   await closeOverdue(db, { now, userId });
   return historyOf(call, userId, page);
-}
-
-export async function myAttendanceToday(call: StaffCall): Promise<Attendance | null> {
-  const [last] = (await historyOf(call, call.user.id, { limit: 1 })).items;
-  return last && dayOf(last.clockOutAt ?? call.now) === call.today ? last : null;
 }
 
 /** A record that the caller may see, and what they are to it. */

@@ -1,7 +1,8 @@
 import type { Attendance } from '@lanyard/core/api/attendance';
 import { LONGEST_SHIFT_HOURS } from '@lanyard/core/rules/attendance';
 import type { Geofence } from '@lanyard/core/rules/geofence';
-import { sql } from 'kysely';
+import { sql, type Expression } from 'kysely';
+import type { Database } from '../../platform/database/connection';
 import type { NewestFirst } from '../../platform/database/paging';
 import { prepare, type Slots } from '../../platform/database/prepare';
 import { reportingLines } from '../requests/reporting';
@@ -118,6 +119,16 @@ export const selectHistory = prepare(
       .orderBy('id', 'desc')
       .limit(rows),
 );
+
+export function buildLatestRecordQuery(db: Database, userId: Expression<string>): Expression<Attendance> {
+  return db
+    .selectFrom('attendance')
+    .select(ATTENDANCE_COLUMNS)
+    .where('userId', '=', userId)
+    .orderBy('clockInAt', 'desc')
+    .orderBy('id', 'desc')
+    .limit(sql.lit(1));
+}
 
 export const selectRecord = prepare((db, { id, today }: Slots<{ id: string; today: string }>) =>
   db

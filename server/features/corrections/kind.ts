@@ -10,10 +10,13 @@ export const storedCorrection: StoredKind<'correction'> = {
   ownFields: (db, id) =>
     db
       .selectFrom('corrections')
-      .innerJoin('sites', 'sites.id', 'corrections.siteId')
-      .leftJoin('attendance', 'attendance.id', 'attendanceId')
-      .select(['attendanceId', 'corrections.siteId', 'name as siteName', 'startAt', 'endAt', 'reason'])
-      .select(sql<string | null>`coalesce(original_clock_out_at, clock_out_at)`.as('autoClosedAt'))
+      .select(['attendanceId', 'siteId', 'startAt', 'endAt', 'reason'])
+      .select([
+        sql<string>`(select name from sites where sites.id = site_id)`.as('siteName'),
+        sql<string | null>`(
+          select coalesce(original_clock_out_at, clock_out_at) from attendance where attendance.id = attendance_id
+        )`.as('autoClosedAt'),
+      ])
       .where('corrections.id', '=', id),
 
   evidence: correctionEvidence,

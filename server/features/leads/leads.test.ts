@@ -3,9 +3,7 @@ import { statusesOf } from '@lanyard/test/server/client';
 import { test } from '@lanyard/test/server/fixtures';
 import { addLead, addMeeting } from '@lanyard/test/server/leads';
 import { expect } from 'vitest';
-import { beginCall } from '../../platform/call';
 import { countLeads, handOverLeads } from './hand-over';
-import { nextMeeting } from './meetings';
 
 const companies = async (person, query) =>
   (await person.call('listLeads', { query })).items.map(({ company }) => company);
@@ -123,7 +121,7 @@ test('a meeting is the next one until the minute it ends', async ({ company, tea
   async function nextAt(instant) {
     await company.travelTo(instant);
     const [row] = (await staff.call('listLeads')).items;
-    const onHome = await nextMeeting({ ...beginCall(company.services), user: staff });
+    const { nextMeeting: onHome } = await staff.call('getHome');
     expect(onHome).toEqual(row.nextMeeting && { ...row.nextMeeting, company: lead.company });
     return row.nextMeeting;
   }

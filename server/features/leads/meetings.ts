@@ -19,18 +19,17 @@ export function notEndedBy(now: RawBuilder<string>): RawBuilder<boolean> {
     and start_at + make_interval(mins => duration_min) > ${now}`;
 }
 
-const selectNext = prepare(
-  (_, { ownerId, now }: Slots<{ ownerId: string; now: string }>) => sql<UpcomingMeeting>`
+/** The owner's earliest meeting that has not ended at `now`, with any lead. */
+export function buildNextMeetingQuery(
+  ownerId: RawBuilder<string>,
+  now: RawBuilder<string>,
+): RawBuilder<UpcomingMeeting> {
+  return sql`(
     select *, (select company from leads where leads.id = lead_id)
     from meetings
     where owner_id = ${ownerId} and ${notEndedBy(now)}
-    order by start_at, id limit 1`,
-);
-
-/** The caller's earliest meeting that has yet to end, with any lead. */
-export async function nextMeeting({ db, user, now }: StaffCall): Promise<UpcomingMeeting | null> {
-  const [meeting = null] = await selectNext(db, { ownerId: user.id, now });
-  return meeting;
+    order by start_at, id limit 1
+  )`;
 }
 
 const selectLeadId = prepare((db, { id, ownerId }: Slots<Owned>) =>

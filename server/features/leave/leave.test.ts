@@ -3,8 +3,6 @@ import { test as base } from '@lanyard/test/server/fixtures';
 import { annualBalance, leaveOffice } from '@lanyard/test/server/leave-steps';
 import { about } from '@lanyard/test/server/steps';
 import { expect } from 'vitest';
-import { beginCall } from '../../platform/call';
-import { annualLeaveLeft } from './queries';
 
 const test = base.extend({ office: async ({ company }, provide) => provide(await leaveOffice(company)) });
 
@@ -45,7 +43,7 @@ test('pending days are held, approval uses them and rejection frees them', async
   await manager.call('approveRequest', about(week));
   await manager.call('rejectRequest', about(half, 'Stock count'));
   expect(await annualBalance(staff)).toMatchObject({ usedDays: 5, pendingDays: 0 });
-  expect(await annualLeaveLeft({ ...beginCall(company.services), user: staff })).toBe(0.5);
+  expect((await staff.call('getHome')).annualLeaveLeft).toBe(0.5);
   expect((await staff.call('listLeaveRequests')).items.map(({ status }) => status)).toEqual([
     'rejected',
     'approved',

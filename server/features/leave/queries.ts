@@ -1,19 +1,15 @@
 import type { Holiday, LeaveAsked, LeaveBalance } from '@lanyard/core/api/leave';
-import { yearOf, type Day } from '@lanyard/core/rules/calendar';
+import type { Day } from '@lanyard/core/rules/calendar';
 import type { LeaveState } from '@lanyard/core/rules/leave';
 import { sql, type Expression, type RawBuilder } from 'kysely';
-import type { StaffCall } from '../../platform/call';
-import { one, prepare, type Slots } from '../../platform/database/prepare';
+import { prepare, type Slots } from '../../platform/database/prepare';
 
-/**
- * A person's balance of each type in a year. A condition on `leave_types` may follow it. `unnest` hides the
- * year from the planner, which would otherwise plan a prepared query afresh for every call.
- */
+/** A person's balance of each type in a year. A condition on `leave_types` may follow it. */
 export function balancesOf(userId: Expression<unknown>, year: Expression<unknown>): RawBuilder<LeaveBalance> {
   return sql`
     select ${userId}::uuid as user_id, leave_types.id as leave_type_id, name, paid, year,
       granted_days, carried_in_days, carried_out_days, entitled_days, used_days, pending_days
-    from unnest(array[${year}::integer]) as year, leave_types, leave_balance(${userId}, leave_types.id, year)`;
+    from cast(${year} as integer) as year, leave_types, leave_balance(${userId}, leave_types.id, year)`;
 }
 
 interface PersonYear {
@@ -26,16 +22,15 @@ export const selectBalances = prepare(
     sql<LeaveBalance>`${balancesOf(userId, year)} order by shown_on_home desc, lower(name)`,
 );
 
-const selectLeftOnHome = prepare(
-  (_, { userId, year }: Slots<PersonYear>) => sql<{ days: number }>`
-    select coalesce(sum(left_days), 0) as days
-    from unnest(array[${year}::integer]) as year, leave_types, leave_balance(${userId}, leave_types.id, year)
-    where shown_on_home`,
-);
-
-/** The days that the caller can still ask for this year, of the type that Home shows. */
-export async function annualLeaveLeft({ db, user, today }: StaffCall): Promise<number> {
-  return (await one(selectLeftOnHome(db, { userId: user.id, year: yearOf(today) }))).days;
+/** The days that the user can still request in `year`, of the leave type that Home shows. */
+export function buildAnnualLeaveLeftQuery(
+  userId: Expression<string>,
+  year: Expression<number>,
+): RawBuilder<number> {
+  return sql`(
+    select coalesce(sum(left_days), 0) from leave_types, leave_balance(${userId}, leave_types.id, ${year})
+    where shown_on_home
+  )`;
 }
 
 export const selectHolidays = prepare(

@@ -29,9 +29,10 @@ export async function decidedByMe(
   { targetType, ...page }: PageQuery & { targetType?: TargetType },
 ): Promise<Page<DecidedRow>> {
   const stored = await selectDecided(db, { userId: user.id, targetType, ...newestFirst(page) });
-  const rows = stored.map(({ requesterName, ...row }) => ({
-    ...rowOf(toRequest(row), requesterName, company.currency),
-    decidedAt: found(row.decidedAt),
-  }));
+  const rows = stored.map((row) =>
+    Object.assign(rowOf(toRequest(row), row.requesterName, company.currency), {
+      decidedAt: found(row.decidedAt),
+    }),
+  );
   return toPage(rows, page, ({ decidedAt, targetId }) => [decidedAt, targetId]);
 }

@@ -1,5 +1,5 @@
 import { kindOf, type AnyRequest } from '@lanyard/core/rules/kinds';
-import { sql } from 'kysely';
+import { sql, type Expression, type RawBuilder } from 'kysely';
 import type { Call } from '../../platform/call';
 import { prepare, type Slots } from '../../platform/database/prepare';
 import { reportingLines } from './reporting';
@@ -9,12 +9,19 @@ interface Decider {
   email: string;
 }
 
-const selectManager = prepare((db, { userId, today }: Slots<{ userId: string; today: string }>) =>
-  db
-    .selectFrom(reportingLines(today))
-    .innerJoin('users', 'users.id', 'line.managerId')
-    .select(['displayName', 'email'])
-    .where('line.userId', '=', userId),
+/** The manager or acting manager who decides for `userId` on `today`. It has no row if nobody does. */
+export function buildManagerQuery(
+  userId: Expression<string>,
+  today: Expression<string>,
+): RawBuilder<Decider> {
+  return sql`(
+    select display_name, email from ${reportingLines(today)} join users on users.id = line.manager_id
+    where line.user_id = ${userId}
+  )`;
+}
+
+const selectManager = prepare((_, { userId, today }: Slots<{ userId: string; today: string }>) =>
+  buildManagerQuery(userId, today),
 );
 
 const selectFinance = prepare((db, { userId }: Slots<{ userId: string }>) =>
@@ -25,13 +32,10 @@ const selectFinance = prepare((db, { userId }: Slots<{ userId: string }>) =>
     .where('id', '<>', userId),
 );
 
-/** The one who decides for this person today, if anyone does. */
-export function managerOf({ db, today }: Call, userId: string): Promise<Decider[]> {
-  return selectManager(db, { userId, today });
-}
-
 /** Everyone who could decide this request today. */
-export function decidersOf(call: Call, request: AnyRequest): Promise<Decider[]> {
+export function decidersOf({ db, today }: Call, request: AnyRequest): Promise<Decider[]> {
   const { userId } = request;
-  return kindOf(request).decider === 'finance' ? selectFinance(call.db, { userId }) : managerOf(call, userId);
+  return kindOf(request).decider === 'finance'
+    ? selectFinance(db, { userId })
+    : selectManager(db, { userId, today });
 }

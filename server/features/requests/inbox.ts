@@ -31,14 +31,6 @@ function isOneOf(types: TargetType[]): RawBuilder<boolean> {
   return sql`target_type = any (${sql.lit(`{${types.join()}}`)})`;
 }
 
-/**
- * Keeps a value from the planner. If it saw the values that narrow the inbox, it would always expect a fresh
- * plan to beat the prepared one, and planning this query takes several times longer than running it.
- */
-function unseen<Value>(value: RawBuilder<Value>, type: string): RawBuilder<Value> {
-  return sql`(select ${value}::${sql.raw(type)})`;
-}
-
 /** The sort key of each request that waits for this person. One in a payment run waits for the run. */
 function waitingFor({
   userId,
@@ -52,10 +44,10 @@ function waitingFor({
   const forFinance = isOneOf(typesWhere(({ decider }) => decider === 'finance'));
   return sql<never>`(
     select ${key} from reporting_lines(${today}::date) line join requests using (user_id)
-    where line.manager_id = ${unseen(userId, 'uuid')} and status = 'pending' and not (${forFinance})
+    where line.manager_id = ${userId} and status = 'pending' and not (${forFinance})
     union all
     select ${key} from requests
-    where ${unseen(isFinance, 'boolean')} and user_id <> ${userId}
+    where ${isFinance} and user_id <> ${userId}
       and status = 'pending' and ${forFinance} and payment_run_id is null
   )`.as('waiting');
 }
@@ -73,11 +65,11 @@ const selectInbox = prepare(
   (db, { targetType, canWait, afterAt, afterId, rows, now, ...decider }: Slots<InboxPage>) => {
     const order = sql`waiting.can_wait, waiting.submitted_at, waiting.id`;
     let keys = db.selectFrom(waitingFor(decider)).selectAll();
-    if (targetType) keys = keys.where('targetType', '=', unseen(targetType, 'text'));
+    if (targetType) keys = keys.where('targetType', '=', targetType);
     keys = keys
       .where(sql<boolean>`(${order}) > (${canWait}, ${afterAt}, ${afterId})`)
       .orderBy(order)
-      .limit(unseen(rows, 'int'));
+      .limit(rows);
 
     return selectRequests(db)
       .innerJoin(keys.as('waiting'), 'waiting.id', 'requests.id')
@@ -104,17 +96,20 @@ export async function inbox(
     rows: page.limit + 1,
     now: call.now,
   });
-  const rows = stored.map(({ requesterName, warnings, ...row }) => ({
-    ...rowOf(toRequest(row), requesterName, call.company.currency),
-    submittedAt: found(row.submittedAt),
-    warnings,
-  }));
+  const rows = stored.map((row) =>
+    Object.assign(rowOf(toRequest(row), row.requesterName, call.company.currency), {
+      submittedAt: found(row.submittedAt),
+      warnings: row.warnings,
+    }),
+  );
   return toPage(rows, page, (row) => [!kindOf(row).urgent, row.submittedAt, row.targetId]);
 }
 
-const countWaiting = prepare((db, decider: Slots<Decider>) =>
-  db.selectFrom(waitingFor(decider)).select((eb) => eb.fn.countAll<number>().as('count')),
-);
+export function buildInboxCountQuery(decider: Slots<Decider>): RawBuilder<{ count: number }> {
+  return sql`(select count(*) from ${waitingFor(decider)})`;
+}
+
+const countWaiting = prepare((_, decider: Slots<Decider>) => buildInboxCountQuery(decider));
 
 export async function countToDecide(call: DeciderCall): Promise<number> {
   if (!hasRole(call.user, 'approver', 'finance')) return 0;

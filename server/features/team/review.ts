@@ -1,14 +1,13 @@
 import type { AttendanceDetail } from '@lanyard/core/api/corrections';
 import type { Page, PageQuery } from '@lanyard/core/api/paging';
-import { MANAGERS, type RecordToReview } from '@lanyard/core/api/team';
+import type { RecordToReview } from '@lanyard/core/api/team';
 import { checkAcceptable } from '@lanyard/core/rules/attendance';
-import { hasRole } from '@lanyard/core/rules/people';
 import { enforce, refuse } from '@lanyard/core/rules/refusal';
 import { sql, type RawBuilder } from 'kysely';
 import type { StaffCall } from '../../platform/call';
 import { lockPerson } from '../../platform/database/locks';
 import { newestFirst, toPage, type NewestFirst } from '../../platform/database/paging';
-import { one, prepare, type Slots } from '../../platform/database/prepare';
+import { prepare, type Slots } from '../../platform/database/prepare';
 import { loadRecord } from '../attendance/actions';
 import { ATTENDANCE_COLUMNS, OWNER_NAME } from '../attendance/queries';
 import { reportingLines } from '../requests/reporting';
@@ -24,13 +23,8 @@ function unreviewed({ managerId, today }: Slots<Team>): RawBuilder<unknown> {
   ) unreviewed`;
 }
 
-const countUnreviewed = prepare(
-  (_, team: Slots<Team>) => sql<{ count: number }>`select count(*) from ${unreviewed(team)}`,
-);
-
-export async function countToReview(call: StaffCall): Promise<number> {
-  if (!hasRole(call.user, ...MANAGERS)) return 0;
-  return (await one(countUnreviewed(call.db, teamOf(call)))).count;
+export function buildReviewCountQuery(team: Slots<Team>): RawBuilder<number> {
+  return sql`(select count(*) from ${unreviewed(team)})`;
 }
 
 const selectUnreviewed = prepare((db, { beforeAt, beforeId, rows, ...team }: Slots<Team & NewestFirst>) =>

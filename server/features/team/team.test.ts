@@ -6,7 +6,6 @@ import { about } from '@lanyard/test/server/steps';
 import { describe, expect } from 'vitest';
 import { beginCall } from '../../platform/call';
 import { autoClose } from '../attendance/jobs';
-import { countToReview } from './review';
 
 const test = base.extend({
   site: async ({ company }, provide) => provide(await workSite(company)),
@@ -114,7 +113,7 @@ describe('review', () => {
     const forgotten = await site.clockIn(staff, '2027-02-03 08:00');
     await site.at('2027-04-01 08:00');
     await autoClose.run(beginCall(company.services));
-    const count = () => countToReview({ ...beginCall(company.services), user: manager });
+    const count = async () => (await manager.call('getHome')).toReview;
     expect(await pageByPage(manager, 'listRecordsToReview')).toMatchObject([
       { id: forgotten.id },
       { id: mocked.id },

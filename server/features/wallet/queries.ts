@@ -1,6 +1,6 @@
 import type { Leaver } from '@lanyard/core/api/payouts';
 import type { Wallet, WalletEntry } from '@lanyard/core/api/wallet';
-import { sql, type Selectable } from 'kysely';
+import { sql, type Expression, type RawBuilder, type Selectable } from 'kysely';
 import type { Database } from '../../platform/database/connection';
 import type { NewestFirst } from '../../platform/database/paging';
 import { one, prepare, type Slots } from '../../platform/database/prepare';
@@ -18,12 +18,15 @@ const BALANCE = sql`lateral (
   ) taken
 ) balance`;
 
-const selectWallet = prepare(
-  (_, { userId }: Slots<{ userId: string }>) => sql<Wallet>`
+export function buildWalletQuery(userId: Expression<string>): RawBuilder<Wallet> {
+  return sql`(
     select available, pending, bank_last4, (select min_withdrawal from policy)
     from users, ${BALANCE}
-    where users.id = ${userId}`,
-);
+    where users.id = ${userId}
+  )`;
+}
+
+const selectWallet = prepare((_, { userId }: Slots<{ userId: string }>) => buildWalletQuery(userId));
 
 export function walletOf(db: Database, userId: string): Promise<Wallet> {
   return one(selectWallet(db, { userId }));

@@ -39,15 +39,11 @@ create function reporting_lines(on_day date)
 returns table (user_id uuid, manager_id uuid, acting_for_id uuid)
 language sql stable as $$
   select person.id, person.manager_id, null::uuid
-  from users person
-  join users manager on manager.id = person.manager_id and manager.active
-  where not exists (
-    select from acting_managers acting
-    join users stand_in on stand_in.id = acting.acting_id and stand_in.active
-    where acting.manager_id = person.manager_id
-      and acting.acting_id <> person.id
-      and on_day between acting.start_date and acting.end_date
-  )
+  from users manager
+  left join (acting_managers acting join users stand_in on stand_in.id = acting.acting_id and stand_in.active)
+    on acting.manager_id = manager.id and on_day between acting.start_date and acting.end_date
+  join users person on person.manager_id = manager.id
+  where manager.active and (acting.acting_id is null or acting.acting_id = person.id)
   union all
   select person.id, acting.acting_id, acting.manager_id
   from acting_managers acting

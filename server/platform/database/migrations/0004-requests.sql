@@ -37,6 +37,8 @@ create index requests_by_person on requests (user_id, created_at desc, id desc);
 create index requests_by_person_and_type on requests (user_id, target_type, created_at desc, id desc);
 create index requests_by_person_and_status on requests (user_id, status, created_at desc, id desc);
 create index requests_pending on requests (target_type, submitted_at, id) where status = 'pending';
+create index requests_pending_by_person on requests (user_id) include (target_type, submitted_at, id)
+  where status = 'pending';
 create index requests_by_decider on requests (decided_by, decided_at desc, id desc) where decided_by is not null;
 create index requests_by_decider_and_type on requests (decided_by, target_type, decided_at desc, id desc)
   where decided_by is not null;
