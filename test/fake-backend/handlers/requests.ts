@@ -7,7 +7,15 @@ import type {
   Target,
   Verdict,
 } from '@lanyard/core/api/requests';
-import { actionsOpenTo, asSeenBy, checkDecision, rowOf, statusAfter } from '@lanyard/core/rules/approval';
+import {
+  actionsOpenTo,
+  asSeenBy,
+  checkDecision,
+  redactTimeline,
+  rowOf,
+  sightOf,
+  statusAfter,
+} from '@lanyard/core/rules/approval';
 import { kindOf, type AnyRequest, type TargetType } from '@lanyard/core/rules/kinds';
 import { hasRole } from '@lanyard/core/rules/people';
 import { enforce, found, Refused } from '@lanyard/core/rules/refusal';
@@ -87,12 +95,13 @@ export const requestHandlers: FakeHandlers<typeof requestRoutes> = {
   getRequest(context, { params }) {
     const request = loadRequest(context, params.targetType, params.id);
     const standing = getStanding(context, request);
+    const timeline = context.store.timeline.filter(({ targetId }) => targetId === request.id);
     return {
       ...found(asSeenBy(request, standing)),
       requesterName: getRequester(context, request).displayName,
       waitingFor: getApproverName(context, request),
       actions: actionsOpenTo(request, standing, context.today),
-      timeline: context.store.timeline.filter(({ targetId }) => targetId === request.id),
+      timeline: redactTimeline(timeline, sightOf(request, standing)),
       evidence: null,
     };
   },
