@@ -5,6 +5,7 @@ import { test } from '../access/fixtures';
 import { getValidRequest, ROUTE_NAMES, sendRequest } from '../access/matrix';
 import { isUserFacingMessage } from './messages';
 import { applyMutation, listMutations } from './mutations';
+import { CURSORS } from './values';
 
 const ROUTES_WITH_INPUT = ROUTE_NAMES.filter((name) => listMutations(routes[name]).length > 0);
 
@@ -42,3 +43,19 @@ test.for(ROUTES_WITH_INPUT)(
     expect(failures).toEqual([]);
   },
 );
+
+test('each paged route accepts one of the generated cursors, so their mutations reach its query', async ({
+  scenario,
+}) => {
+  async function acceptsSomeCursor(routeName) {
+    const { caller, input } = getValidRequest(scenario, routeName);
+    for (const cursor of CURSORS) {
+      const query = { ...input.query, cursor };
+      if ((await sendRequest(scenario, caller, routeName, { ...input, query })).status === 200) return true;
+    }
+    return false;
+  }
+
+  for (const routeName of ROUTE_NAMES.filter((name) => routes[name].query?.shape.cursor))
+    expect.soft(await acceptsSomeCursor(routeName), routeName).toBe(true);
+});

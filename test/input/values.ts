@@ -41,20 +41,25 @@ const SORT_KEYS = [
   [true, VALID_INSTANT, UNUSED_ID],
   ['onSite', 'North Yard', 'Name', UNUSED_ID],
 ];
-const SORT_KEY_ELEMENTS = [null, 'a\0b', 'a\ud800', 'infinity', ...INSTANTS];
+
+function listSortKeyMutations(sortKey: unknown[]) {
+  return sortKey.flatMap((element, index) => {
+    const values = [null, 'a\0b', 'a\ud800', ...(element === VALID_INSTANT ? INSTANTS : [])];
+    return values.map((value) => sortKey.with(index, value));
+  });
+}
 
 const encodeCursor = (sortKey: unknown) => Buffer.from(JSON.stringify(sortKey)).toString('base64url');
 
-/** Cursors that decode to JSON: other types, and each sort key with one element replaced. */
-const CURSORS = [
+/** Cursors that decode to JSON: other types, offsets, dates, and each sort key with one element replaced. */
+export const CURSORS = [
   null,
   {},
   [],
+  ...NUMBERS,
   ...DATES,
   ...SORT_KEYS,
-  ...SORT_KEYS.flatMap((key) =>
-    key.flatMap((_, index) => SORT_KEY_ELEMENTS.map((value) => key.with(index, value))),
-  ),
+  ...SORT_KEYS.flatMap(listSortKeyMutations),
 ].map(encodeCursor);
 
 /** Further values for a string field. The name selects them, since a field that may be blank declares no format. */
