@@ -10,3 +10,9 @@ export function useIsCramped(): boolean {
   const { width, fontScale } = useWindowDimensions();
   return width / fontScale < 340;
 }
+
+const LARGE_FONT_SCALE = 1.4;
+
+export function useHasLargeText(): boolean {
+  return useWindowDimensions().fontScale >= LARGE_FONT_SCALE;
+}

@@ -31,3 +31,16 @@ export const TYPE = StyleSheet.create({
   capitals: face(FONTS.bold, 11, 15, { letterSpacing: 0.6, textTransform: 'uppercase' }),
 });
 export type TypeVariant = keyof typeof TYPE;
+
+export const MAX_FONT_SCALE = 2;
+
+/** Large variants scale less than body text, as on iOS and Android, so that a long amount is not split. */
+export const MAX_FONT_SCALES: Partial<Record<TypeVariant, number>> = {
+  clock: 1.4,
+  hero: 1.4,
+  title: 1.5,
+  bar: 1.6,
+  section: 1.7,
+  card: 1.8,
+  figure: 1.8,
+};

@@ -39,7 +39,7 @@ export function CodeScreen(): ReactElement {
       <Page>
         <Stack gap={12} style={styles.column}>
           <Well icon="chatbubble-ellipses" size={52} />
-          <Text variant="title" role="heading">
+          <Text variant="title" role="heading" aria-level={1}>
             Confirm it is you
           </Text>
           <Text ink="muted">

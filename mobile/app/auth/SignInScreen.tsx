@@ -22,7 +22,7 @@ export function SignInScreen(): ReactElement {
       <ScrollView contentContainerStyle={styles.page}>
         <Stack style={styles.wordmark}>
           <Mark size={84} color={usePalette().brand} />
-          <Text variant="clock" role="heading" maxFontSizeMultiplier={1.3}>
+          <Text variant="clock" role="heading" aria-level={1} maxFontSizeMultiplier={1.3}>
             Lanyard
           </Text>
           <Text variant="capitals" ink="muted" centred style={styles.company}>

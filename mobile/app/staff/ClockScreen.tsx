@@ -10,7 +10,7 @@ import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { Stack } from '@/components/common/Layout';
 import { ListPage } from '@/components/common/ListPage';
-import { Loading } from '@/components/common/Loading';
+import { SectionLoading } from '@/components/common/Loading';
 import { Section } from '@/components/common/Section';
 import { TaskButton } from '@/components/common/TaskButton';
 import { LocationLine } from '@/components/map/LocationLine';
@@ -34,7 +34,7 @@ export function ClockScreen({ navigation }: ScreenProps<'Clock'>): ReactElement 
   const choice = mySites.data ? (
     <SiteChoice sites={sites} fix={whereabouts.fix} chosen={chosen} onChoose={setChosenId} />
   ) : (
-    <Loading source={mySites} />
+    <SectionLoading source={mySites} subject="Your sites" />
   );
   const header = (
     <>

@@ -2,7 +2,7 @@ import { sayDay } from '@lanyard/core/rules/wording';
 import { useState, type ReactElement } from 'react';
 import { useScreens } from '@/app/navigation/screens';
 import { Stack } from '@/components/common/Layout';
-import { Loading } from '@/components/common/Loading';
+import { SectionLoading } from '@/components/common/Loading';
 import { Page } from '@/components/common/Page';
 import { Row } from '@/components/common/Row';
 import { Heading } from '@/components/common/Section';
@@ -43,7 +43,7 @@ function Balances(): ReactElement {
   return (
     <Stack>
       <YearSwitcher title="Balances" year={year} onChange={setYear} />
-      {!balances.data && <Loading source={balances} />}
+      {!balances.data && <SectionLoading source={balances} subject="Your balances" />}
       {balances.items.map((balance) => (
         <LeaveBalanceCard key={balance.leaveTypeId} balance={balance} />
       ))}

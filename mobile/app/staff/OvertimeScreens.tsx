@@ -18,16 +18,18 @@ export function OvertimeScreen(): ReactElement {
     <MyRequestList
       targetType="overtime"
       header={
-        totals && (
-          <Card>
-            <Stack>
-              <Figure large label="Approved this month" value={sayHours(totals.approvedMinutes)} />
-              {totals.pendingMinutes > 0 && (
-                <Text ink="muted">{sayHours(totals.pendingMinutes)} more are pending</Text>
-              )}
-            </Stack>
-          </Card>
-        )
+        <Card>
+          <Stack>
+            <Figure
+              large
+              label="Approved this month"
+              value={totals ? sayHours(totals.approvedMinutes) : '–'}
+            />
+            {!!totals?.pendingMinutes && (
+              <Text ink="muted">{sayHours(totals.pendingMinutes)} more are pending</Text>
+            )}
+          </Stack>
+        </Card>
       }
       empty={{
         icon: 'timer-outline',

@@ -22,7 +22,15 @@ export function HomeScreen(): ReactElement {
 
   return (
     <Page source={home}>
-      <Text variant="strong" role="heading" ink="accent" centred style={styles.company}>
+      <Text
+        variant="strong"
+        role="heading"
+        aria-level={1}
+        ink="accent"
+        centred
+        numberOfLines={2}
+        style={styles.company}
+      >
         {company.name}
       </Text>
       <Stack>

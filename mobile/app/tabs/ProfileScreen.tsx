@@ -17,7 +17,7 @@ export function ProfileScreen(): ReactElement {
   const { user, policy } = home.data;
   return (
     <Page source={home}>
-      <Text variant="title" role="heading">
+      <Text variant="title" role="heading" aria-level={1}>
         Profile
       </Text>
       <IdentityCard>

@@ -8,7 +8,7 @@ export function RequestsScreen(): ReactElement {
   return (
     <MyRequestList
       header={
-        <Text variant="title" role="heading">
+        <Text variant="title" role="heading" aria-level={1}>
           My requests
         </Text>
       }

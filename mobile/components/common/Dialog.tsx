@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useTask } from '@/hooks/task';
 import { themed } from '@/theme';
 import { GUTTER, RADIUS } from '@/theme/metrics';
@@ -7,6 +7,8 @@ import { Button } from './Button';
 import { Overlay } from './Overlay';
 import { TaskButton } from './TaskButton';
 import { Text } from './Text';
+
+const MAX_WIDTH = 440;
 
 interface DialogProps {
   title: string;
@@ -22,9 +24,10 @@ export function Dialog({
   children,
 }: DialogProps & { footer?: ReactNode }): ReactElement {
   const styles = useStyles();
+  const width = Math.min(useWindowDimensions().width - 2 * GUTTER, MAX_WIDTH);
   return (
     <Overlay label={title} onClose={onClose}>
-      <View style={styles.dialog}>
+      <View style={[styles.dialog, { width }]}>
         <Text variant="section" role="heading" aria-level={2}>
           {title}
         </Text>
@@ -80,8 +83,6 @@ export function Confirm({
 
 const useStyles = themed(({ card, border }) => ({
   dialog: {
-    width: '100%',
-    maxWidth: 440,
     flexShrink: 1,
     padding: 20,
     gap: GUTTER,

@@ -5,9 +5,11 @@ import { useTask } from '@/hooks/task';
 import { OFFLINE } from '@/services/api';
 import { themed } from '@/theme';
 import { RADIUS } from '@/theme/metrics';
+import { Button } from './Button';
 import { Card } from './Card';
 import { EmptyState } from './EmptyState';
 import { Inline, Stack } from './Layout';
+import { Notice } from './Notice';
 
 /** Stands where data is not there yet: a skeleton while it loads, and the reason if it failed. */
 export function Loading({ source }: { source: Loadable<unknown> }): ReactElement {
@@ -28,6 +30,23 @@ export function Loading({ source }: { source: Loadable<unknown> }): ReactElement
         }}
       />
     </View>
+  );
+}
+
+/** `Loading` for one section of a screen. `subject` names its data at the start of a sentence. */
+export function SectionLoading({
+  source,
+  subject,
+}: {
+  source: Loadable<unknown>;
+  subject: string;
+}): ReactElement {
+  const retry = useTask(source.reload);
+  if (!source.refusal) return <Skeleton />;
+  return (
+    <Notice tone="neutral" icon="alert-circle" message={`${subject} could not be loaded.`}>
+      <Button label="Try again" look="plain" icon="refresh" onPress={retry.run} busy={retry.isBusy} />
+    </Notice>
   );
 }
 

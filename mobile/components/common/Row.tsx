@@ -59,7 +59,7 @@ export function Row({
       <View style={[styles.text, hasColumns && styles.titleColumn]}>
         <Text variant="card">{title}</Text>
         {visibleLines.map((line, index) => (
-          <Text key={index} variant="caption" ink="muted" numberOfLines={2}>
+          <Text key={index} variant="caption" ink="muted" numberOfLines={isCramped ? 5 : 3}>
             {line}
           </Text>
         ))}

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 import { themed } from '@/theme';
 import { TOUCH } from '@/theme/metrics';
@@ -9,8 +9,17 @@ import { Text } from './Text';
 /** Underline tabs, which scroll sideways when they do not fit. */
 export function Tabs<Value>({ label, options, value, onChange }: ChoiceProps<Value>): ReactElement {
   const styles = useStyles();
+  const scrollView = useRef<ScrollView>(null);
+  const tabOffsets = useRef<number[]>([]);
+
+  /** Leaves part of the previous tab visible, to show that the strip scrolls. */
+  function scrollToTab(index: number, animated: boolean): void {
+    scrollView.current?.scrollTo({ x: Math.max((tabOffsets.current[index] ?? 0) - TOUCH, 0), animated });
+  }
+
   return (
     <ScrollView
+      ref={scrollView}
       horizontal
       role="tablist"
       aria-label={label}
@@ -19,14 +28,21 @@ export function Tabs<Value>({ label, options, value, onChange }: ChoiceProps<Val
       style={styles.strip}
       contentContainerStyle={styles.tabs}
     >
-      {options.map((option) => {
+      {options.map((option, index) => {
         const isChosen = option.value === value;
         return (
           <Tappable
             key={String(option.value)}
             role="tab"
             aria-selected={isChosen}
-            onPress={() => onChange(option.value)}
+            onLayout={({ nativeEvent }) => {
+              tabOffsets.current[index] = nativeEvent.layout.x;
+              if (isChosen) scrollToTab(index, false);
+            }}
+            onPress={() => {
+              scrollToTab(index, true);
+              onChange(option.value);
+            }}
             style={({ pressed }) => [styles.tab, isChosen && styles.chosen, pressed && styles.pressed]}
           >
             <Text variant="strong" ink={isChosen ? 'accent' : 'muted'}>

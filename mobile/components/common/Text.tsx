@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import type { TextProps } from 'react-native';
 import { Text as PaperText } from 'react-native-paper';
 import { themed } from '@/theme';
-import { TYPE, type TypeVariant } from '@/theme/type';
+import { MAX_FONT_SCALE, MAX_FONT_SCALES, TYPE, type TypeVariant } from '@/theme/type';
 
 export type Ink = 'text' | 'muted' | 'accent' | 'good' | 'bad' | 'pending';
 
@@ -23,7 +23,7 @@ export function Text({
   const styles = useStyles();
   return (
     <PaperText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
       style={[TYPE[variant], styles.wraps, styles[ink], centred && styles.centred, style]}
       {...props}
     >

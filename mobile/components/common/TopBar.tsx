@@ -8,7 +8,7 @@ export function TopBar({ title, onBack }: { title: string; onBack: () => void })
   return (
     <View style={styles.bar}>
       <IconButton icon="arrow-back" label="Back" onPress={onBack} />
-      <Text variant="bar" role="heading" centred numberOfLines={2} style={styles.title}>
+      <Text variant="bar" role="heading" aria-level={1} centred numberOfLines={2} style={styles.title}>
         {title}
       </Text>
     </View>

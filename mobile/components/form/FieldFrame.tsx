@@ -1,13 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 import type { Control, FieldPath, FieldValues } from 'react-hook-form';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Icon, type IconName } from '@/components/common/Icon';
 import { Stack } from '@/components/common/Layout';
 import { Text } from '@/components/common/Text';
 import { useAnnouncement } from '@/hooks/announcement';
 import { themed } from '@/theme';
 import { FIELD_HEIGHT, RADIUS } from '@/theme/metrics';
-import { FONTS } from '@/theme/type';
+import { FONTS, MAX_FONT_SCALE } from '@/theme/type';
 
 export interface FieldProps<Values extends FieldValues, Parsed> {
   control: Control<Values, unknown, Parsed>;
@@ -58,9 +58,11 @@ interface BoxProps {
 /** The filled box of a field, with its leading icon. */
 export function FieldBox({ icon, isFocused, isWrong, children }: BoxProps): ReactElement {
   const styles = useFieldStyles();
+  // Keeps the icon centred on the first line of text at any font scale.
+  const iconOffset = ((Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE) - 1) * LINE_HEIGHT) / 2;
   return (
     <View style={[styles.box, isFocused && styles.focused, isWrong && styles.wrong]}>
-      <View style={styles.icon}>
+      <View style={[styles.icon, { top: iconOffset }]}>
         <Icon name={icon} />
       </View>
       {children}
@@ -69,6 +71,7 @@ export function FieldBox({ icon, isFocused, isWrong, children }: BoxProps): Reac
 }
 
 const ICON_ROOM = 44;
+const LINE_HEIGHT = 20;
 
 export const useFieldStyles = themed(({ field, outline, accent, tones, text }) => ({
   box: {

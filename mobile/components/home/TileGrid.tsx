@@ -1,20 +1,19 @@
 import { CommonActions } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useScreens, type Tile } from '@/app/navigation/screens';
 import { Card } from '@/components/common/Card';
 import { CountBadge, formatBadgeLabel } from '@/components/common/CountBadge';
 import { Text } from '@/components/common/Text';
 import { Well } from '@/components/common/Well';
 import { useHome } from '@/hooks/home';
+import { useHasLargeText } from '@/hooks/layout';
 import { STACK_GAP } from '@/theme/metrics';
-
-const LARGE_TEXT = 1.4;
 
 export function TileGrid({ tiles }: { tiles: Tile[] }): ReactElement {
   const screens = useScreens();
   const home = useHome();
-  const width = useWindowDimensions().fontScale < LARGE_TEXT ? '33.33%' : '50%';
+  const width = useHasLargeText() ? '50%' : '33.33%';
 
   return (
     <View style={styles.grid}>

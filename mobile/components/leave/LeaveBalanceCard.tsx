@@ -2,6 +2,7 @@ import type { LeaveBalance } from '@lanyard/core/api/leave';
 import { daysLeft, sayCarried } from '@lanyard/core/rules/leave';
 import { sayCount } from '@lanyard/core/rules/wording';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { Card } from '@/components/common/Card';
 import { Inline, Stack } from '@/components/common/Layout';
 import { Pill } from '@/components/common/Pill';
@@ -15,8 +16,8 @@ export function LeaveBalanceCard({ balance }: { balance: LeaveBalance }): ReactE
   const note = sayCarried(balance) || (grantedDays === null && 'Not set by your administrator yet');
   return (
     <Card>
-      <Inline>
-        <Stack grow gap={0}>
+      <Inline wrap gap={8} style={styles.header}>
+        <Stack gap={0} style={styles.name}>
           <Text variant="card">{name}</Text>
           {note ? (
             <Text variant="caption" ink="muted">
@@ -37,3 +38,5 @@ export function LeaveBalanceCard({ balance }: { balance: LeaveBalance }): ReactE
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ header: { justifyContent: 'space-between' }, name: { maxWidth: '100%' } });

@@ -8,6 +8,7 @@ import { Hindrance } from '@/components/common/TaskButton';
 import { TextField } from '@/components/form/TextField';
 import { useCheckedForm } from '@/hooks/form';
 import { useHome } from '@/hooks/home';
+import { useHasLargeText } from '@/hooks/layout';
 import { useDecide } from '@/hooks/requests';
 import { useHasSettled } from '@/hooks/settled';
 import { useTask } from '@/hooks/task';
@@ -30,6 +31,8 @@ export function DecisionBar({
   const decide = useDecide(request);
   const isOnline = useIsOnline();
   const isOff = !useHasSettled(`${id} ${version}`) || !isOnline;
+  const hasLargeText = useHasLargeText();
+  const Buttons = hasLargeText ? Stack : Inline;
   const [pressed, setPressed] = useState<Decision>();
 
   async function send(decision: Decision, comment?: string | null): Promise<void> {
@@ -65,15 +68,15 @@ export function DecisionBar({
         />
       )}
       <Hindrance task={task} />
-      <Inline gap={8}>
+      <Buttons gap={8}>
         {actions.includes('reject') && <Button label="Reject" look="danger" {...buttonFor('reject')} />}
-        <Stack grow>
+        <Stack grow={!hasLargeText}>
           {actions.includes('approve') && <Button label={`Approve ${figure}`} {...buttonFor('approve')} />}
           {actions.includes('pay') && (
             <Button label={`Mark ${figure} paid`} disabled={isOff} onPress={() => setPressed('pay')} />
           )}
         </Stack>
-      </Inline>
+      </Buttons>
       {pressed === 'pay' && (
         <PayDialog
           figure={figure}

@@ -41,6 +41,7 @@ export function Progress({ request }: { request: RequestDetail }): ReactElement 
           variant={position === reached ? 'tile' : 'caption'}
           ink={position === reached ? 'text' : 'muted'}
           centred
+          maxFontSizeMultiplier={1.2}
         >
           {label}
         </Text>

@@ -6,6 +6,7 @@ import { Divider } from 'react-native-paper';
 import { Card } from '@/components/common/Card';
 import { Stack } from '@/components/common/Layout';
 import { Text } from '@/components/common/Text';
+import { useHasLargeText } from '@/hooks/layout';
 import { Progress } from './Progress';
 
 function headline({ action, actorName, actingForName, targetType }: ApprovalAction): string {
@@ -20,13 +21,15 @@ export function Timeline({ request }: { request: RequestDetail }): ReactElement 
   const { timeline, status } = request;
   // The facts above already show the submission that stands, so only the earlier ones are spelled out.
   const standing = status === 'draft' ? undefined : timeline.filter(({ facts }) => facts).pop();
+  // The step labels do not fit in large text, and the entries state the same steps.
+  const hasProgress = !useHasLargeText() && status !== 'draft';
 
   return (
     <Card>
-      {status !== 'draft' && <Progress request={request} />}
+      {hasProgress && <Progress request={request} />}
       {timeline.map((entry, index) => (
         <Fragment key={entry.id}>
-          {(index > 0 || status !== 'draft') && <Divider />}
+          {(index > 0 || hasProgress) && <Divider />}
           <Stack gap={2}>
             <Text variant="strong">{headline(entry)}</Text>
             <Text variant="caption" ink="muted">

@@ -16,7 +16,7 @@ export const imports: Feature = {
       label: 'Import',
       hint: 'Sites, people, entitlements and holidays from a file',
       screen: 'Import',
-      emblem: { icon: 'cloud-upload-outline', hue: 'blue' },
+      emblem: { icon: 'cloud-upload', hue: 'blue' },
     },
   ],
 };
