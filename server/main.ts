@@ -5,6 +5,7 @@ import { jobs } from './features';
 import type { Services } from './platform/call';
 import { openDatabase } from './platform/database/connection';
 import { migrate } from './platform/database/migrate';
+import { registerAppLinks } from './platform/http/app-links';
 import { browserBuild } from './platform/http/browser-build';
 import { entraIdentity } from './platform/identity';
 import { startWorker } from './platform/jobs';
@@ -56,6 +57,7 @@ const app = await buildApp(services, {
   ...(TLS_CERT_FILE &&
     TLS_KEY_FILE && { https: { cert: readFileSync(TLS_CERT_FILE), key: readFileSync(TLS_KEY_FILE) } }),
 });
+registerAppLinks(app, settings);
 await app.register(browserBuild, { folder: BROWSER_BUILD, issuer: services.identity.issuer });
 
 // graphile-worker does not await the query that records a job's result, so a lost database connection rejects
