@@ -89,6 +89,14 @@ test('signing out wipes the token, the cache, drafts and photos', async () => {
   ]);
 });
 
+test('signing out deletes downloaded and imported files', async () => {
+  const company = await startCompany();
+  const device = await openAppAs(company, await company.hire(), 'profile');
+  device.deleteTransferFiles = jest.fn();
+  await tap('Sign out');
+  await waitFor(() => expect(device.deleteTransferFiles).toHaveBeenCalled());
+});
+
 test('the stored cache stays bounded however much is loaded, and keeps Home', async () => {
   await openClaims();
   for (let page = 0; page < 40; page++) {

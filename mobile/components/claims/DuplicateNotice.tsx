@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Notice } from '@/components/common/Notice';
-import { useAnnouncement } from '@/hooks/announcement';
 import type { ClaimForm } from '@/hooks/claims';
 import { useDuplicateOf } from '@/hooks/duplicate-claim';
 
@@ -12,6 +11,5 @@ export function DuplicateNotice({ id, form }: { id: string; form: ClaimForm }): 
   const message =
     other &&
     `You already have a claim of this date and amount, which is ${other.status}. Submit this one only if it is a separate expense.`;
-  useAnnouncement(message);
   return message ? <Notice tone="pending" message={message} /> : null;
 }
