@@ -83,9 +83,14 @@ export const serverSettings = databaseSettings
     SMTP_URL: address(/^smtps?$/, 'smtp://mail.example.com:587'),
     MAIL_FROM: required.includes('@', 'must be an e-mail address'),
     MEDIA_DIR: required.refine(isWritableDirectory, 'must be a directory that this user can write to'),
-    IOS_APP_ID: required.regex(/^[A-Z0-9]{10}\.[\w.-]+$/, 'must be the team ID, a dot and the bundle identifier').optional(),
+    IOS_APP_ID: required
+      .regex(/^[A-Z0-9]{10}\.[\w.-]+$/, 'must be the team ID, a dot and the bundle identifier')
+      .optional(),
     ANDROID_PACKAGE: required.default('app.lanyard.staff'),
-    ANDROID_CERT_SHA256: required.toUpperCase().regex(/^([0-9A-F]{2}:){31}[0-9A-F]{2}$/, 'must be 32 hex pairs separated by colons').optional(),
+    ANDROID_CERT_SHA256: required
+      .toUpperCase()
+      .regex(/^([0-9A-F]{2}:){31}[0-9A-F]{2}$/, 'must be 32 hex pairs separated by colons')
+      .optional(),
   })
   .superRefine(
     ({ PUBLIC_URL, TLS_CERT_FILE, TLS_KEY_FILE, TRUST_PROXY }, context) => {
