@@ -6,21 +6,40 @@ import { create } from 'zustand';
 import type { FormPhoto } from '@/stores/drafts';
 import { api } from './api';
 import { device } from './device';
-import type { Picture } from './gallery';
+import type { JpegSettings, Picture } from './gallery';
 
 const PHOTO_GONE = refuse('photo_gone', 'A photo is no longer on this device. Remove it and add it again');
 /** Marks the key of a photo that must not outlive its form. */
 const CONFIDENTIAL = 'confidential-';
 const LAST_PICK_KEY = 'last-pick-confidential';
 
+/** 400 KB, less the multipart headers. */
+const MAX_UPLOAD_BYTES = 399_000;
+const BEST_JPEG_SETTINGS: JpegSettings = { maxPixels: 2_000_000, quality: 0.6 };
+const MIN_JPEG_QUALITY = 0.4;
+const PIXEL_REDUCTION_FACTOR = 0.7;
+
 /** How much of each photo has gone up, by its key. */
 export const useUploadProgress = create<Record<string, number | undefined>>(() => ({}));
 
-export async function takeIn(picture: Picture, confidential = false): Promise<FormPhoto> {
+/** Returns the URI of a temporary JPEG, encoded with the best settings that fit `MAX_UPLOAD_BYTES`. */
+async function compressPicture(picture: Picture, settings = BEST_JPEG_SETTINGS): Promise<string> {
   const { gallery, photos } = device();
+  const { uri, byteCount } = await gallery.shrink(picture, settings);
+  if (byteCount <= MAX_UPLOAD_BYTES) return uri;
+
+  photos.discard(uri);
+  // Text stays more readable at a lower quality than at a lower resolution, so the quality drops first.
+  const maxPixels =
+    settings.quality > MIN_JPEG_QUALITY ? settings.maxPixels : settings.maxPixels * PIXEL_REDUCTION_FACTOR;
+  return compressPicture(picture, { maxPixels, quality: MIN_JPEG_QUALITY });
+}
+
+export async function takeIn(picture: Picture, confidential = false): Promise<FormPhoto> {
+  const { photos } = device();
   const key = (confidential ? CONFIDENTIAL : '') + randomUUID();
-  const shrunk = await gallery.shrink(picture);
-  await photos.keep(key, shrunk.uri).finally(() => photos.discard(shrunk.uri));
+  const uri = await compressPicture(picture);
+  await photos.keep(key, uri).finally(() => photos.discard(uri));
   return { key };
 }
 

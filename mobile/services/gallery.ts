@@ -10,18 +10,21 @@ export interface Picture {
   height: number;
 }
 
+export interface JpegSettings {
+  maxPixels: number;
+  /** From 0 to 1. */
+  quality: number;
+}
+
 export interface Gallery {
   /** Asks for the camera, unless that is settled, and says whether it may be used. */
   mayUseCamera(): Promise<boolean>;
   pick(most: number): Promise<Picture[]>;
   /** What was picked while Android had closed the app to make room for the picker. */
   recoverPick(): Promise<Picture[]>;
-  /** An upright JPEG that is quick to send on one bar of signal, and still readable. */
-  shrink(picture: Picture): Promise<Picture>;
+  /** Writes an upright JPEG to a temporary file. */
+  shrink(picture: Picture, settings: JpegSettings): Promise<{ uri: string; byteCount: number }>;
 }
-
-const UPLOAD_PIXELS = 2_000_000;
-const UPLOAD_QUALITY = 0.6;
 
 export const deviceGallery: Gallery = {
   mayUseCamera: async () => (await Camera.requestCameraPermissionsAsync()).granted,
@@ -39,14 +42,19 @@ export const deviceGallery: Gallery = {
     return (result && 'assets' in result && result.assets) || [];
   },
 
-  async shrink(picture) {
+  async shrink(picture, { maxPixels, quality }) {
     const context = ImageManipulator.manipulate(picture.uri);
     // The picker reports a width of 0 when the system provides no dimensions.
     const size = picture.width > 0 ? picture : await context.renderAsync();
-    const image = await context.resize({ width: fitToArea(size, UPLOAD_PIXELS).width }).renderAsync();
-    const shrunk = await image.saveAsync({ format: SaveFormat.JPEG, compress: UPLOAD_QUALITY });
+    const image = await context.resize({ width: fitToArea(size, maxPixels).width }).renderAsync();
+    // The result has no file size, so `byteCount` is derived from the Base64 length.
+    const { uri, base64 = '' } = await image.saveAsync({
+      format: SaveFormat.JPEG,
+      compress: quality,
+      base64: true,
+    });
     image.release();
     context.release();
-    return shrunk;
+    return { uri, byteCount: (base64.length * 3) / 4 };
   },
 };

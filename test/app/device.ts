@@ -19,7 +19,7 @@ export function standInDevice(apiUrl: string, changes: Partial<Device> = {}): De
       mayUseCamera: async () => true,
       pick: async () => [{ uri: 'file:///cache/receipt.jpg', width: 600, height: 800 }],
       recoverPick: async () => [],
-      shrink: async (picture) => picture,
+      shrink: async ({ uri }) => ({ uri, byteCount: 100_000 }),
     },
     photos: {
       keep: async (key) =>

@@ -78,10 +78,13 @@ describe('photo store', () => {
 });
 
 test('a picture without reported dimensions is resized from its decoded size', async () => {
-  const image = { width: 4000, height: 2000, saveAsync: jest.fn(), release: jest.fn() };
+  const image = { width: 4000, height: 2000, saveAsync: async () => ({}), release: jest.fn() };
   const context = { resize: jest.fn().mockReturnThis(), renderAsync: async () => image, release: jest.fn() };
   jest.mocked(ImageManipulator.manipulate).mockReturnValue(context);
-  await deviceGallery.shrink({ uri: 'file:///cache/receipt.heic', width: 0, height: 0 });
+  await deviceGallery.shrink(
+    { uri: 'file:///cache/receipt.heic', width: 0, height: 0 },
+    { maxPixels: 2_000_000, quality: 0.6 },
+  );
   expect(context.resize).toHaveBeenCalledWith({ width: 2000 });
 });
 
