@@ -91,7 +91,7 @@ export const leaveAdminRoutes = defineRoutes({
     summary: 'The balance of each active person for one type and year, by name',
     access: ADMIN,
     query: pageQuery.extend({
-      leaveTypeId: id,
+      leaveTypeId: id.optional().describe('Defaults to the first type that GET /admin/leave-types lists'),
       year: yearInQuery,
       q: text(100).optional(),
       userId: id.optional(),

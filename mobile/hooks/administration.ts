@@ -1,14 +1,13 @@
 import type { AuditEntry, AuditQuery } from '@lanyard/core/api/audit';
 import type { PeopleQuery, Person, PersonWithSites } from '@lanyard/core/api/people';
 import type { CompanySite } from '@lanyard/core/api/sites';
-import { useAnswer, usePages, type Loadable, type Paged } from './server';
+import { MEMORY_ONLY, useAnswer, usePages, type Loadable, type Paged } from './server';
 
 /** Colleagues' details stay off the device's storage, and no form opens on an old copy. */
 export const UNSTORED = { stored: false };
-const SEARCHED = { ...UNSTORED, keepLast: true };
 
 export function usePeople(query: Partial<PeopleQuery>): Paged<Person> {
-  return usePages('listUsers', { query }, SEARCHED);
+  return usePages('listUsers', { query }, { stored: false, retained: !query.q, keepLast: true });
 }
 
 export function usePerson(id: string): Loadable<PersonWithSites> {
@@ -20,5 +19,5 @@ export function useCompanySites(q: string): Paged<CompanySite> {
 }
 
 export function useAuditLog(query: Partial<AuditQuery>): Paged<AuditEntry> {
-  return usePages('listAudit', { query }, SEARCHED);
+  return usePages('listAudit', { query }, { ...MEMORY_ONLY, keepLast: true });
 }

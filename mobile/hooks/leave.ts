@@ -5,18 +5,18 @@ import { yearOf } from '@lanyard/core/rules/calendar';
 import type { LeaveDates, LeaveState } from '@lanyard/core/rules/leave';
 import type { Option } from '@/components/common/Chips';
 import { useToday } from './home';
-import { usePages, type Paged } from './server';
+import { usePages, type Paged, type ReadOptions } from './server';
 
 export function useThisYear(): number {
   return yearOf(useToday());
 }
 
-export function useLeaveBalances(year: number): Paged<LeaveBalance> {
-  return usePages('listLeaveBalances', { query: { year, all: 'true' } });
+export function useLeaveBalances(year: number, options?: ReadOptions): Paged<LeaveBalance> {
+  return usePages('listLeaveBalances', { query: { year, all: 'true' } }, options);
 }
 
-export function useHolidays(year: number): Paged<Holiday> {
-  return usePages('listHolidays', { query: { year } });
+export function useHolidays(year: number, options?: ReadOptions): Paged<Holiday> {
+  return usePages('listHolidays', { query: { year } }, options);
 }
 
 /**
@@ -27,8 +27,10 @@ export function useLeaveYears({ startDate, endDate }: LeaveDates): Omit<LeaveSta
   const thisYear = useThisYear();
   const first = soundYear.safeParse(yearOf(startDate)).data ?? thisYear;
   const last = soundYear.safeParse(yearOf(endDate)).data ?? first;
-  const balances = [useLeaveBalances(first), useLeaveBalances(last)];
-  const holidays = [useHolidays(first), useHolidays(last)];
+  // `NewLeaveScreen` loads this year's data before it mounts the form.
+  const options = { refetchOnMount: last !== thisYear };
+  const balances = [useLeaveBalances(first, options), useLeaveBalances(last, options)];
+  const holidays = [useHolidays(first, options), useHolidays(last, options)];
   if ([...balances, ...holidays].some(({ data }) => !data)) return null;
 
   const years = first === last ? 1 : 2;

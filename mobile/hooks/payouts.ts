@@ -1,21 +1,19 @@
 import type { Leaver, PaymentRun, Payout, PayoutList, RunDetail } from '@lanyard/core/api/payouts';
-import { usePages, type Paged } from './server';
-
-// Lists of who is owed what stay off the device's storage.
-const UNSTORED = { stored: false };
+import { MEMORY_ONLY, usePages, type Paged } from './server';
 
 export function useWaitingPayouts(): Paged<Payout, PayoutList> {
-  return usePages('listPayouts', {}, UNSTORED);
+  return usePages('listPayouts', {}, MEMORY_ONLY);
 }
 
 export function useLeaversOwed(): Paged<Leaver> {
-  return usePages('listLeaversOwed', {}, UNSTORED);
+  return usePages('listLeaversOwed', {}, MEMORY_ONLY);
 }
 
 export function usePaymentRuns(): Paged<PaymentRun> {
   return usePages('listPaymentRuns', {});
 }
 
+/** Not cached: a stale `exportedAt` would skip the warning against exporting a run twice. */
 export function usePaymentRun(id: string): Paged<Payout, RunDetail> {
-  return usePages('getPaymentRun', { params: { id } }, UNSTORED);
+  return usePages('getPaymentRun', { params: { id } }, { stored: false });
 }

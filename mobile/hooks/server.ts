@@ -2,7 +2,7 @@ import type { RouteName } from '@lanyard/core/api';
 import type { Page } from '@lanyard/core/api/paging';
 import { FORBIDDEN, NOT_FOUND, type Refusal } from '@lanyard/core/rules/refusal';
 import { keepPreviousData, useInfiniteQuery, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { api, OFFLINE, type Answer, type Input } from '@/services/api';
 import { createWrite, type Write } from '@/services/write';
 import { useSession } from '@/stores/session';
@@ -22,23 +22,37 @@ export interface Paged<Item, First = Page<Item>> extends Loadable<First> {
   loadMore(): void;
 }
 
-interface ReadOptions {
-  /** False keeps the answer off the device's storage, and out of memory once no screen shows it. */
+export interface ReadOptions {
+  /** Whether the response is persisted to the device's storage. Defaults to true. */
   stored?: boolean;
+  /** Whether the response stays in memory once no screen shows it. Defaults to `stored`. */
+  retained?: boolean;
   enabled?: boolean;
+  /** Set to false if a parent component has just loaded the same data. */
+  refetchOnMount?: boolean;
   /** Goes on showing the last answer while one for a changed input loads, as a search should. */
   keepLast?: boolean;
 }
 
+/** For a list that must not be persisted, but that a revisit shows from the cache. */
+export const MEMORY_ONLY: ReadOptions = { stored: false, retained: true };
+
 type PagedRoute = { [Name in RouteName]: Answer<Name> extends Page<unknown> ? Name : never }[RouteName];
 type ItemOf<Name extends RouteName> = Answer<Name> extends Page<infer Item> ? Item : never;
 
-function useReadOptions({ stored = true, enabled = true, keepLast }: ReadOptions): object {
+function useReadOptions({
+  stored = true,
+  retained = stored,
+  enabled = true,
+  refetchOnMount = true,
+  keepLast,
+}: ReadOptions): object {
   const isActive = useSession(({ phase }) => phase === 'active');
   return {
     enabled: enabled && isActive,
+    refetchOnMount,
     meta: { fromServer: true, stored },
-    ...(!stored && { gcTime: 0 }),
+    ...(!retained && { gcTime: 0 }),
     ...(keepLast && { placeholderData: keepPreviousData }),
   };
 }
@@ -82,11 +96,13 @@ export function usePages<Name extends PagedRoute>(
     getNextPageParam: ({ nextCursor }) => nextCursor,
     ...useReadOptions(options),
   });
-  const { data, hasNextPage, isFetchingNextPage, fetchNextPage } = query;
-  const first = loadable<Answer<Name>>(data?.pages[0], query);
+  // `query` is a new object on every render. Depending only on its fields lets the compiler memoize the result.
+  const { data, error, dataUpdatedAt, refetch, hasNextPage, isFetchingNextPage, fetchNextPage } = query;
+  const items = useMemo(() => data?.pages.flatMap((page): ItemOf<Name>[] => page.items) ?? [], [data]);
+  const first = loadable<Answer<Name>>(data?.pages[0], { error, dataUpdatedAt, refetch });
   return {
     ...first,
-    items: (first.data && data?.pages.flatMap((page): ItemOf<Name>[] => page.items)) ?? [],
+    items: first.data ? items : [],
     isLoadingMore: isFetchingNextPage,
     loadMore: () => void (hasNextPage && !isFetchingNextPage && fetchNextPage()),
   };

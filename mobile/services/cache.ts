@@ -3,9 +3,10 @@ import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persi
 import { QueryClient, type InfiniteData, type Query } from '@tanstack/react-query';
 import {
   persistQueryClientRestore,
-  persistQueryClientSubscribe,
+  persistQueryClientSave,
   type PersistedClient,
 } from '@tanstack/react-query-persist-client';
+import { useConnection } from '@/stores/connection';
 
 /** Android cannot read back an entry over 2 MB, and a character can take three bytes. */
 export const MOST_STORED_CHARACTERS = 500_000;
@@ -36,6 +37,14 @@ function firstPageOnly(data: unknown): unknown {
   const { pages, pageParams } = data as Partial<InfiniteData<unknown>>;
   return pages && pageParams ? { pages: pages.slice(0, 1), pageParams: pageParams.slice(0, 1) } : data;
 }
+
+// Refetching a list requests every cached page in sequence, so a list that reopens online keeps only its first.
+queryClient.getQueryCache().subscribe(({ type, query }) => {
+  if (type !== 'observerAdded' || query.getObserversCount() > 1 || !useConnection.getState().isOnline) return;
+  const pageCount = (query.state.data as Partial<InfiniteData<unknown>> | undefined)?.pages?.length ?? 0;
+  if (pageCount > 1)
+    queryClient.setQueryData(query.queryKey, firstPageOnly, { updatedAt: query.state.dataUpdatedAt });
+});
 
 /** Keeps the freshest answers that fit, each as it was when it last loaded. */
 function serialize(client: PersistedClient): string {
@@ -70,14 +79,15 @@ export async function openCache(userId: string): Promise<void> {
     queryClient,
     persister: createAsyncStoragePersister({ storage, key: KEY, serialize }),
     buster: userId,
+    dehydrateOptions: {
+      shouldDehydrateQuery: ({ meta, state }: Query) => meta?.stored === true && state.data !== undefined,
+    },
   };
   // A cache that cannot be read is discarded, and the server has all that was in it.
   await persistQueryClientRestore({ ...options, maxAge: Infinity }).catch(() => undefined);
-  stopStoring = persistQueryClientSubscribe({
-    ...options,
-    dehydrateOptions: {
-      shouldDehydrateQuery: ({ meta, state }) => meta?.stored === true && state.data !== undefined,
-    },
+  // `persistQueryClientSubscribe` also saves when a fetch starts, which delays the first frame of every screen.
+  stopStoring = queryClient.getQueryCache().subscribe((event) => {
+    if (event.type === 'updated' && event.action.type === 'success') void persistQueryClientSave(options);
   });
 }
 

@@ -13,8 +13,7 @@ import { Section } from '@/components/common/Section';
 import { Text } from '@/components/common/Text';
 import { Well } from '@/components/common/Well';
 import { KIND_LOOKS } from '@/components/requests/kinds';
-import { UNSTORED } from '@/hooks/administration';
-import { useAnswer, usePages } from '@/hooks/server';
+import { MEMORY_ONLY, useAnswer, usePages } from '@/hooks/server';
 
 export function ChecklistScreen(): ReactElement {
   const checklist = useAnswer('getChecklist', {});
@@ -44,7 +43,7 @@ export function StrandedRequestsScreen(): ReactElement {
   return (
     <ListPage
       width="full"
-      source={usePages('listStrandedRequests', {}, UNSTORED)}
+      source={usePages('listStrandedRequests', {}, MEMORY_ONLY)}
       keyOf={({ targetId }) => targetId}
       row={(request) => <StrandedRow request={request} />}
       empty={{

@@ -4,7 +4,7 @@ import { sayCount } from '@lanyard/core/rules/wording';
 import { useState, type ReactElement } from 'react';
 import { useScreens } from '@/app/navigation/screens';
 import { Avatar } from '@/components/common/Avatar';
-import { Chips, type Option } from '@/components/common/Chips';
+import { Chips } from '@/components/common/Chips';
 import { Stack } from '@/components/common/Layout';
 import { ListPage } from '@/components/common/ListPage';
 import { Pill } from '@/components/common/Pill';
@@ -18,36 +18,36 @@ import { usePages } from '@/hooks/server';
 
 export function EntitlementsScreen(): ReactElement {
   const types = useLeaveTypes();
-  const [first] = types.items;
-  return first ? <Entitlements types={types.options} firstTypeId={first.id} /> : <NotListed source={types} />;
-}
-
-function Entitlements({
-  types,
-  firstTypeId,
-}: {
-  types: Option<string>[];
-  firstTypeId: string;
-}): ReactElement {
   const screens = useScreens();
   const [year, setYear] = useState(useThisYear());
-  const [leaveTypeId, setLeaveTypeId] = useState(firstTypeId);
+  // Until a type is selected the server defaults to the first, so both requests run in parallel.
+  const [selectedTypeId, setSelectedTypeId] = useState<string>();
   const [q, search] = useState('');
+  const entitlements = usePages(
+    'listEntitlements',
+    { query: { leaveTypeId: selectedTypeId, year, q } },
+    { keepLast: true, stored: !q },
+  );
+  const leaveTypeId = selectedTypeId ?? types.items[0]?.id;
+  if (!leaveTypeId) return <NotListed source={types} />;
+
   return (
     <ListPage
       width="full"
-      source={usePages(
-        'listEntitlements',
-        { query: { leaveTypeId, year, q } },
-        { keepLast: true, stored: !q },
-      )}
+      source={entitlements}
       keyOf={({ userId }) => userId}
       row={(balance) => <PersonRow balance={balance} />}
       header={
         <Stack gap={8}>
           <ImportRow kind="entitlements" hint="Days entitled and already taken" />
           <YearSwitcher title="Days per person" year={year} onChange={setYear} />
-          <Chips oneLine label="Leave type" options={types} value={leaveTypeId} onChange={setLeaveTypeId} />
+          <Chips
+            oneLine
+            label="Leave type"
+            options={types.options}
+            value={leaveTypeId}
+            onChange={setSelectedTypeId}
+          />
           <SearchBox label="Search people" onSearch={search} />
         </Stack>
       }

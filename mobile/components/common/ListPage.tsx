@@ -17,6 +17,8 @@ interface Props<Item> extends FrameProps {
   empty: EmptyProps;
   /** The create button: in the empty state while there are no rows, and at the foot once there are. */
   create?: ButtonProps;
+  /** Rows in the first frame, which should be the number that fit on a phone below `header`. */
+  initialRowCount?: number;
 }
 
 /** A screen of rows, which loads more as it is scrolled and mounts only those near the view. */
@@ -27,6 +29,7 @@ export function ListPage<Item>({
   header,
   empty,
   create,
+  initialRowCount = header ? 7 : 8,
   footer,
   ...frame
 }: Props<Item>): ReactElement {
@@ -51,7 +54,7 @@ export function ListPage<Item>({
         refreshControl={usePullToRefresh(source)}
         contentContainerStyle={[column(frame.width), styles.rows]}
         keyboardShouldPersistTaps="handled"
-        initialNumToRender={8}
+        initialNumToRender={initialRowCount}
         windowSize={7}
       />
     </Frame>

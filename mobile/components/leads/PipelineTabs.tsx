@@ -47,6 +47,7 @@ export function PipelineTabs({ stage, onStage, create }: Props): ReactElement {
       }
       empty={emptyStage({ stage, onStage }, q, leads.totals)}
       create={create}
+      initialRowCount={4}
     />
   );
 }

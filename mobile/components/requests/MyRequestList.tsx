@@ -16,13 +16,15 @@ interface Props {
   header?: ReactNode;
   empty: EmptyProps;
   create?: ButtonProps;
+  initialRowCount?: number;
 }
 
 /** A screen of my own requests, with tabs by status. */
-export function MyRequestList({ targetType, header, empty, create }: Props): ReactElement {
+export function MyRequestList({ targetType, header, empty, ...listProps }: Props): ReactElement {
   const [status, setStatus] = useState<Status>();
   return (
     <ListPage
+      {...listProps}
       source={useMyRequests({ targetType, status })}
       keyOf={({ targetId }) => targetId}
       row={(row) => <RequestLine row={row} />}
@@ -33,7 +35,6 @@ export function MyRequestList({ targetType, header, empty, create }: Props): Rea
         </>
       }
       empty={status ? { ...empty, title: `Nothing ${STATUS_NAMES[status].toLowerCase()}` } : empty}
-      create={create}
     />
   );
 }

@@ -102,6 +102,11 @@ describe('entitlements', () => {
     expect((await staff.refusal('setEntitlements', grantOf(5))).status).toBe(403);
   });
 
+  test('are listed for the first leave type if the query names none', async ({ office }) => {
+    const { items } = await office.admin.call('listEntitlements', { query: { year: 2027, limit: 1 } });
+    expect(items).toMatchObject([{ leaveTypeId: office.annual }]);
+  });
+
   test('are listed by name, a page at a time, and searched', async ({ team, office }) => {
     await office.grant(12, { userIds: [team.staff.id] });
     const list = (query) =>

@@ -6,6 +6,7 @@ import { z } from 'zod';
 import type { Database } from '../../platform/database/connection';
 import { readCursor, toPage } from '../../platform/database/paging';
 import { balancesOf } from '../leave/queries';
+import { listLeaveTypes } from './types';
 
 /** Locks these people, or every active one, in the order of their ids. Gives the ids of those it found. */
 export async function lockPeople(db: Database, userIds?: readonly string[]): Promise<string[]> {
@@ -20,7 +21,7 @@ export async function lockPeople(db: Database, userIds?: readonly string[]): Pro
 }
 
 interface Filter extends PageQuery {
-  leaveTypeId: string;
+  leaveTypeId?: string;
   year: number;
   q?: string;
   userId?: string;
@@ -29,7 +30,8 @@ interface Filter extends PageQuery {
 const nameAndId = z.tuple([text(1000), id]);
 
 export async function listBalances(db: Database, filter: Filter): Promise<Page<PersonBalance>> {
-  const { leaveTypeId, year, q, userId, cursor, limit } = filter;
+  const { year, q, userId, cursor, limit } = filter;
+  const leaveTypeId = filter.leaveTypeId ?? (await listLeaveTypes(db))[0]?.id;
   let people = db.selectFrom('users').select(['id', 'displayName', 'email']).where('active', 'is', true);
   if (userId) people = people.where('id', '=', userId);
   if (q)
