@@ -40,7 +40,8 @@ export function instantAt(ms: number, { timeZone }: Company): Instant {
 
 export function beginCall(services: Services): Call {
   const now = instantAt(services.clock(), services.company);
-  return { ...services, now, today: dayOf(now) };
+  // On Node 20, adding properties after a spread creates a hidden class for each object, which is slow.
+  return Object.assign({}, services, { now, today: dayOf(now) });
 }
 
 /** Runs `work` with the same call, whose `db` is then one transaction. */

@@ -1,5 +1,6 @@
 import { kindOf } from '@lanyard/core/rules/kinds';
 import { inTransaction, type Call } from '../../platform/call';
+import { prepare, type Slots } from '../../platform/database/prepare';
 import { defineJob } from '../../platform/jobs';
 import { sendLetter, type Letter } from '../../platform/mail/letters';
 import { decidersOf } from './deciders';
@@ -12,16 +13,19 @@ interface TimelineKey {
 
 const OUTCOMES = { approve: 'approved', reject: 'rejected', pay: 'paid' };
 
-async function lettersAbout(call: Call, { targetId, version }: TimelineKey): Promise<Letter[]> {
-  const row = await selectRequests(call.db)
+const selectEntry = prepare((db, { targetId, version }: Slots<TimelineKey>) =>
+  selectRequests(db)
     .innerJoin('approvalActions as entry', 'entry.targetId', 'requests.id')
     .innerJoin('users as actor', 'actor.id', 'entry.actorId')
     .innerJoin('users as owner', 'owner.id', 'requests.userId')
     .select(['entry.action', 'entry.comment', 'actor.displayName as actorName'])
     .select(['owner.displayName as ownerName', 'owner.email as ownerEmail'])
     .where('requests.id', '=', targetId)
-    .where('entry.version', '=', version)
-    .executeTakeFirst();
+    .where('entry.version', '=', version),
+);
+
+async function lettersAbout(call: Call, key: TimelineKey): Promise<Letter[]> {
+  const [row] = await selectEntry(call.db, key);
   if (!row) return [];
 
   const { action, comment, actorName, ownerName, ownerEmail, ...stored } = row;

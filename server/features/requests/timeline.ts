@@ -19,8 +19,15 @@ interface Entry {
   at: string;
 }
 
-const insertEntry = prepare((db, entry: Slots<Entry>) =>
-  db.insertInto('approvalActions').values({ ...entry, facts: sql`${entry.facts}::jsonb` }),
+const insertEntryAndJob = prepare((db, entry: Slots<Entry>) =>
+  db
+    .insertInto('approvalActions')
+    .values({ ...entry, facts: sql`${entry.facts}::jsonb` })
+    .returning(
+      sql`(graphile_worker.add_job(
+        ${sql.lit(announce.name)}, json_build_object('targetId', target_id, 'version', version)
+      )).id`.as('jobId'),
+    ),
 );
 
 /** Writes down what the caller has just done to `request`, and queues the mail about it. */
@@ -33,9 +40,9 @@ export async function addToTimeline(
   // The timeline is shown to all who know of the request, so it keeps nothing confidential.
   const said = kindOf(request).conceal?.(request) ?? request;
   const facts = action === 'submit' ? JSON.stringify(factsOf(said, company.currency)) : null;
-  const entry = { targetId: request.id, version: request.version };
-  await insertEntry(db, {
-    ...entry,
+  await insertEntryAndJob(db, {
+    targetId: request.id,
+    version: request.version,
     actorId: user.id,
     actingForId,
     action,
@@ -43,7 +50,6 @@ export async function addToTimeline(
     facts,
     at: now,
   });
-  await announce.queue(db, entry);
 }
 
 const selectTimeline = prepare((db, { id }: Slots<{ id: string }>) =>

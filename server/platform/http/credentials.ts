@@ -44,5 +44,5 @@ export async function admit(call: OpenCall, access: Exclude<Access, 'anyone'>): 
     if (session.needsCode) throw new Refused(CODE_REQUIRED);
     if (!hasRole(session.user, ...access)) throw new Refused(FORBIDDEN);
   }
-  return { ...call, user: session.user, sessionId: session.id, fromBrowser };
+  return { user: session.user, sessionId: session.id, fromBrowser, ...call };
 }

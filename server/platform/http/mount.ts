@@ -29,7 +29,7 @@ export function mountRoutes(api: FastifyInstance, services: Services, handlers: 
       config: { routeName, rateLimit: rateLimitOf(route) },
       async handler(_, reply) {
         reply.header('cache-control', 'private, no-store');
-        const answer = await serve(route, handler, { ...beginCall(services), reply });
+        const answer = await serve(route, handler, { reply, ...beginCall(services) });
         return route.answer === 'file' ? sendDownload(reply, answer as Download) : answer;
       },
     });
