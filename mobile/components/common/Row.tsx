@@ -6,6 +6,9 @@ import { Card, type CardProps } from './Card';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
+/** On a phone, a longer `figure` moves under the title, which would otherwise break inside words. */
+const MAX_INLINE_FIGURE_LENGTH = 13;
+
 type Line = string | null | undefined | false;
 
 export interface RowProps extends CardProps {
@@ -40,11 +43,13 @@ export function Row({
   ...card
 }: RowProps): ReactElement {
   const isCramped = useIsCramped();
-  const hasColumns = useIsWide() && columns !== undefined;
+  const isWide = useIsWide();
+  const hasColumns = isWide && columns !== undefined;
   const visibleLines = (hasColumns ? lines : [...lines, ...narrowLines]).filter(Boolean);
   const hasValue = Boolean(figure || trailing);
   const hasChevron = !hasValue && !!card.onPress && !card.role;
-  const isValueBelow = hasValue && isCramped;
+  const isFigureLong = !isWide && !!figure && figure.length > MAX_INLINE_FIGURE_LENGTH;
+  const isValueBelow = hasValue && (isCramped || isFigureLong);
 
   const end = (hasValue || hasChevron) && (
     <View style={[isValueBelow ? styles.below : styles.end, hasColumns && styles.endColumn]}>
