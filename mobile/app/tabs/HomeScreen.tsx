@@ -28,7 +28,7 @@ export function HomeScreen(): ReactElement {
         aria-level={1}
         ink="accent"
         centred
-        numberOfLines={2}
+        numberOfLines={3}
         style={styles.company}
       >
         {company.name}
