@@ -18,7 +18,7 @@ export const CATEGORY_NAMES: Record<ClaimCategory, string> = {
 
 const OLDEST_EXPENSE_DAYS = 90;
 
-export const LOCATION_NEEDED = refuse('location_needed', 'Location needed to verify this claim');
+const LOCATION_NEEDED = refuse('location_needed', 'Location needed to verify this claim');
 
 export interface ClaimToSubmit {
   category: ClaimCategory | null;

@@ -7,7 +7,7 @@ import { sayDay, sayDuration, sayInstant } from './wording';
 
 /** Longer than a record may stay open, since the work can have gone on after the server closed it. */
 export const LONGEST_CORRECTION_HOURS = 24;
-export const OLDEST_MISSED_DAYS = 90;
+const OLDEST_MISSED_DAYS = 90;
 
 const MINUTE_MS = 60_000;
 

@@ -7,7 +7,7 @@ export type ImportKind = (typeof IMPORT_KINDS)[number];
 export const OUTCOMES = ['refused', 'skipped', 'changed', 'added', 'unchanged'] as const;
 export type Outcome = (typeof OUTCOMES)[number];
 
-export const IMPORT_MAX_MB = 10;
+const IMPORT_MAX_MB = 10;
 export const IMPORT_MAX_BYTES = IMPORT_MAX_MB * 1024 * 1024;
 export const IMPORT_MAX_ROWS = 50_000;
 /** Every holiday is listed to be ticked, so a file may hold fewer of them. */
