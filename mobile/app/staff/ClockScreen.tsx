@@ -68,6 +68,7 @@ export function ClockScreen({ navigation }: ScreenProps<'Clock'>): ReactElement 
       keyOf={({ id }) => id}
       row={(record) => <ShiftRow record={record} />}
       header={header}
+      initialRowCount={4}
       empty={{ icon: 'time-outline', title: 'No days yet', hint: 'Each day that you clock in shows here.' }}
       footer={
         <TaskButton

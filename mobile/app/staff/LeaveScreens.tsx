@@ -21,6 +21,7 @@ export function LeaveScreen(): ReactElement {
   return (
     <MyRequestList
       targetType="leave"
+      initialRowCount={2}
       header={
         <>
           <Balances />
