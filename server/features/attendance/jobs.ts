@@ -7,7 +7,7 @@ import { defineJob, type Job } from '../../platform/jobs';
 import { sendLetter } from '../../platform/mail/letters';
 import { DEADLINE } from './queries';
 
-const tellOfAutoClose = defineJob<{ id: string }>({
+export const tellOfAutoClose = defineJob<{ id: string }>({
   name: 'tell_of_auto_close',
   async run(call, { id }) {
     const record = await call.db

@@ -23,7 +23,7 @@ function sayRow(row: InboxRow, today: Day): string {
   return `${[sayRequest(row), sayWait(row.submittedAt, today), ...row.warnings].join('. ')}.`;
 }
 
-async function digestFor(call: DeciderCall): Promise<Omit<Letter, 'to'> | null> {
+export async function digestFor(call: DeciderCall): Promise<Omit<Letter, 'to'> | null> {
   const count = await countToDecide(call);
   if (count === 0) return null;
 
