@@ -21,7 +21,11 @@ const payout = requestBase
   });
 export type Payout = z.output<typeof payout>;
 
-const payoutList = page(payout).extend({
+/** `warnings` has the same labels as the request's inbox row. */
+const waitingPayout = payout.extend({ warnings: z.array(z.string()) });
+export type WaitingPayout = z.output<typeof waitingPayout>;
+
+const payoutList = page(waitingPayout).extend({
   /** What the caller could put in a run, over all pages. */
   payable: z.object({ count: z.int(), total: money }),
 });

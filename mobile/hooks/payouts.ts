@@ -1,7 +1,14 @@
-import type { Leaver, PaymentRun, Payout, PayoutList, RunDetail } from '@lanyard/core/api/payouts';
+import type {
+  Leaver,
+  PaymentRun,
+  Payout,
+  PayoutList,
+  RunDetail,
+  WaitingPayout,
+} from '@lanyard/core/api/payouts';
 import { MEMORY_ONLY, usePages, type Paged } from './server';
 
-export function useWaitingPayouts(): Paged<Payout, PayoutList> {
+export function useWaitingPayouts(): Paged<WaitingPayout, PayoutList> {
   return usePages('listPayouts', {}, MEMORY_ONLY);
 }
 

@@ -84,4 +84,7 @@ test('finance is told that the bank account was changed before a withdrawal', as
   await phone.tap(/Details changed/);
   await phone.sees('Their bank account was changed on 1 Feb 2027.');
   await expect(phone.control('Mark SGD 100.00 paid')).toBeEnabled();
+
+  await phone.open('/payouts');
+  await expect(phone.control(/Details changed/, 'checkbox')).toBeVisible();
 });

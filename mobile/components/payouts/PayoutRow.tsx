@@ -1,4 +1,4 @@
-import type { Payout } from '@lanyard/core/api/payouts';
+import type { Payout, WaitingPayout } from '@lanyard/core/api/payouts';
 import { dayOf } from '@lanyard/core/rules/calendar';
 import { kindOf } from '@lanyard/core/rules/kinds';
 import { sayBank, sayDay } from '@lanyard/core/rules/wording';
@@ -19,9 +19,9 @@ function cautionAbout({ userId, paidAt, bankLast4, bankChanged }: Payout, payerI
 }
 
 /** The props that `WaitingRow` and `RunItemRow` share. */
-function useRowProps(payout: Payout): RowProps {
+function useRowProps(payout: Payout, warnings: string[] = []): RowProps {
   const sayMoney = useSayMoney();
-  const caution = cautionAbout(payout, useHome().user.id);
+  const caution = cautionAbout(payout, useHome().user.id) ?? warnings.join(', ');
   const { payeeName, amount, submittedAt, bankLast4 } = payout;
   const kindName = kindOf(payout).name;
   const date = sayDay(dayOf(submittedAt));
@@ -31,7 +31,7 @@ function useRowProps(payout: Payout): RowProps {
     figure: sayMoney(amount),
     columns: { For: kindName, Requested: date, 'Bank account': account ?? 'None' },
     narrowLines: [kindName, date, account && `To ${account}`],
-    children: caution !== null && (
+    children: caution !== '' && (
       <Text variant="caption" ink="pending">
         {caution}
       </Text>
@@ -45,14 +45,14 @@ function useOpen({ targetType, id }: Payout): () => void {
 }
 
 interface WaitingProps {
-  payout: Payout;
+  payout: WaitingPayout;
   /** Null for one that cannot go in a run. */
   ticked: boolean | null;
   onChange: (ticked: boolean) => void;
 }
 
 export function WaitingRow({ payout, ticked, onChange }: WaitingProps): ReactElement {
-  const rowProps = useRowProps(payout);
+  const rowProps = useRowProps(payout, payout.warnings);
   const action = (
     <IconButton
       icon="chevron-forward"

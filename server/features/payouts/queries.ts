@@ -1,6 +1,6 @@
 import { id, instant } from '@lanyard/core/api/fields';
 import { onePage, type Page, type PageQuery } from '@lanyard/core/api/paging';
-import type { PaymentRun, Payout, PayoutList, RunDetail } from '@lanyard/core/api/payouts';
+import type { PaymentRun, Payout, PayoutList, RunDetail, WaitingPayout } from '@lanyard/core/api/payouts';
 import { MOST_IN_A_RUN } from '@lanyard/core/rules/payouts';
 import { found } from '@lanyard/core/rules/refusal';
 import { sql, type RawBuilder } from 'kysely';
@@ -10,6 +10,7 @@ import type { StaffCall } from '../../platform/call';
 import type { Database } from '../../platform/database/connection';
 import { newestFirst, readCursor, toPage, type NewestFirst } from '../../platform/database/paging';
 import { one, prepare, type Slots } from '../../platform/database/prepare';
+import { warningLabels } from '../requests/evidence';
 
 /** Each request with its payee, as `person`, and with all that says where its money goes. */
 export const PAYOUT_TABLES = sql`requests
@@ -22,11 +23,12 @@ export const PAYOUT_ACCOUNT = sql`case
   else coalesce(withdrawals.bank_last4, person.bank_last4)
 end`;
 
-const PAYOUTS = sql`
-  select requests.id, target_type, user_id, status, requests.version, amount, submitted_at, paid_at, payment_run_id,
-    person.display_name as payee_name, ${PAYOUT_ACCOUNT} as bank_last4,
-    ${PAYOUT_ACCOUNT} is distinct from person.bank_last4 as bank_changed
-  from ${PAYOUT_TABLES}`;
+const PAYOUT_COLUMNS = sql`
+  requests.id, target_type, user_id, status, requests.version, amount, submitted_at, paid_at, payment_run_id,
+  person.display_name as payee_name, ${PAYOUT_ACCOUNT} as bank_last4,
+  ${PAYOUT_ACCOUNT} is distinct from person.bank_last4 as bank_changed`;
+
+const PAYOUTS = sql`select ${PAYOUT_COLUMNS} from ${PAYOUT_TABLES}`;
 
 const IS_WAITING = sql`payment_run_id is null and (
   (target_type = 'withdrawal' and status = 'pending')
@@ -37,8 +39,11 @@ const QUEUE_ORDER = sql`target_type <> 'medical', submitted_at, requests.id`;
 const queueKey = z.tuple([z.boolean(), instant, id]);
 
 const selectWaiting = prepare(
-  (_, after: Slots<{ canWait: boolean; at: string; id: string; rows: number }>) => sql<Payout>`
-    ${PAYOUTS}
+  (
+    _,
+    { now, ...after }: Slots<{ canWait: boolean; at: string; id: string; rows: number; now: string }>,
+  ) => sql<WaitingPayout>`
+    select ${PAYOUT_COLUMNS}, ${warningLabels(now)} as warnings from ${PAYOUT_TABLES}
     where ${IS_WAITING} and (${QUEUE_ORDER}) > (${after.canWait}, ${after.at}, ${after.id})
     order by ${QUEUE_ORDER} limit ${after.rows}`,
 );
@@ -61,9 +66,9 @@ const selectPayable = prepare(
     select requests.id from ${payableBy(payer)} order by ${QUEUE_ORDER} limit ${sql.lit(MOST_IN_A_RUN)}`,
 );
 
-export async function waitingPayouts({ db, user }: StaffCall, page: PageQuery): Promise<PayoutList> {
+export async function waitingPayouts({ db, user, now }: StaffCall, page: PageQuery): Promise<PayoutList> {
   const [canWait, at, id] = page.cursor ? readCursor(page.cursor, queueKey) : [false, '-infinity', FIRST_ID];
-  const payouts = await selectWaiting(db, { canWait, at, id, rows: page.limit + 1 });
+  const payouts = await selectWaiting(db, { canWait, at, id, rows: page.limit + 1, now });
   return {
     ...toPage(payouts, page, (last) => [last.targetType !== 'medical', last.submittedAt, last.id]),
     payable: await one(sumPayable(db, { payerId: user.id })),

@@ -73,3 +73,14 @@ test('a first bank account is no change, but one that refills an emptied field i
     notes: [expect.stringContaining('1234, which is no longer the account on file')],
   });
 });
+
+test('the payout list marks a withdrawal that follows a change of bank account', async ({
+  company,
+  team: { staff, manager, finance },
+}) => {
+  const { edit } = await editorOf(company, staff);
+  await edit({ bankLast4: '9876' });
+  await withdrawalBy(staff, manager);
+
+  expect((await finance.call('listPayouts')).items).toMatchObject([{ warnings: ['Details changed'] }]);
+});
