@@ -6,7 +6,7 @@ import { SafeScreen } from '@/components/common/SafeScreen';
 import { SignOutButton } from '@/components/profile/SignOutButton';
 import { HomeContext } from '@/hooks/home';
 import { useAnswer } from '@/hooks/server';
-import { useSession } from '@/stores/session';
+import { beginSession, useSession } from '@/stores/session';
 import { CodeScreen } from './auth/CodeScreen';
 import { SignInScreen } from './auth/SignInScreen';
 import { Navigator } from './navigation/Navigator';
@@ -34,6 +34,13 @@ export function Gate(): ReactElement {
 
 function SignedIn(): ReactElement {
   const home = useAnswer('getHome', {});
+  const serverUserId = home.data?.user.id;
+  useEffect(() => {
+    // Browser tabs share the session cookie, so a sign-in in another tab changes this tab's user.
+    const { userId, token } = useSession.getState();
+    if (userId && serverUserId && serverUserId !== userId) void beginSession(serverUserId, token);
+  }, [serverUserId]);
+
   if (!home.data) {
     return (
       <SafeScreen>

@@ -6,6 +6,8 @@ import { dayOf, timeOf } from '@lanyard/core/rules/calendar';
 import { checkGeofence, likeliestSite } from '@lanyard/core/rules/geofence';
 import { enforce, found, refuse, Refused } from '@lanyard/core/rules/refusal';
 import { sayDuration } from '@lanyard/core/rules/wording';
+import { useState } from 'react';
+import { isOutcomeUnknown } from '@/services/api';
 import { queryClient } from '@/services/cache';
 import { showToast } from '@/stores/toast';
 import { useLoadedHome } from './home';
@@ -34,6 +36,7 @@ export function useClock(whereabouts: Whereabouts, sites: Site[], chosen?: Site)
   const writeOut = useWrite('clockOut');
   // The fix differs between retries, so the state that a tap starts from identifies the operation.
   const operationId = `${dayOf(home.now)} ${home.attendance?.id} ${home.attendance?.status}`;
+  const [attemptedOperationId, setAttemptedOperationId] = useState(operationId);
 
   async function clockIn(): Promise<Attendance> {
     const { fix } = await whereabouts.locate();
@@ -43,7 +46,8 @@ export function useClock(whereabouts: Whereabouts, sites: Site[], chosen?: Site)
     return writeIn({ body: { ...fix, siteId: site.id } }, operationId);
   }
 
-  return useTask(async () => {
+  const task = useTask(async () => {
+    setAttemptedOperationId(operationId);
     const attendance = await (home.attendance?.status === 'open'
       ? writeOut({ body: whereabouts.recentFix() }, operationId)
       : clockIn());
@@ -54,4 +58,8 @@ export function useClock(whereabouts: Whereabouts, sites: Site[], chosen?: Site)
       minutes === null ? `Clocked in at ${timeOf(clockInAt)}` : `Clocked out after ${sayDuration(minutes)}`,
     );
   });
+
+  // Once Home shows that the write was applied, a retry would be the opposite action.
+  const wasApplied = task.refusal && isOutcomeUnknown(task.refusal) && attemptedOperationId !== operationId;
+  return wasApplied ? { ...task, refusal: null } : task;
 }

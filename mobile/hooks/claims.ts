@@ -81,14 +81,7 @@ export function useSubmitClaim(
   const today = useToday();
   const submit = useWrite('submitClaim');
 
-  return useSubmit(form, async (parsed) => {
-    // These rules bind a submission and not a draft, so they are not part of the form's own check.
-    const faults = claimFaults({ ...parsed, photoCount: parsed.photos.length }, policy, today);
-    const marked = faults.flatMap(({ fields = {} }) => Object.entries(fields));
-    for (const [field, message] of marked)
-      form.setError(formFieldOf(field) as keyof ClaimValues, { message });
-    if (faults[0]) throw new Refused(faults.find(({ fields }) => !fields) ?? FIELDS_WRONG);
-
+  async function submitDraft(parsed: ParsedClaim): Promise<Claim> {
     const { fix } = await whereabouts.locate();
     enforce(checkClaimFix(fix ?? {}));
     const saved = await sendDraft({ ...form.getValues(), id }, (change) =>
@@ -97,7 +90,20 @@ export function useSubmitClaim(
     const claim = saved.status === 'draft' ? await submit({ params: { id }, body: fix }) : saved;
     await Promise.all([forgetDraft(id), parsed.category && rememberCategory(parsed.category)]);
     if (claim === saved) void refreshEverything();
-    onSubmitted(claim);
+    return claim;
+  }
+
+  return useSubmit(form, async (parsed) => {
+    // These rules bind a submission and not a draft, so they are not part of the form's own check.
+    const faults = claimFaults({ ...parsed, photoCount: parsed.photos.length }, policy, today);
+    const marked = faults.flatMap(({ fields = {} }) => Object.entries(fields));
+    for (const [field, message] of marked)
+      form.setError(formFieldOf(field) as keyof ClaimValues, { message });
+    if (faults[0]) throw new Refused(faults.find(({ fields }) => !fields) ?? FIELDS_WRONG);
+
+    // The form's own hold ends on Back, and `syncDrafts` would then send the draft a second time.
+    const releaseDraft = holdDraft(id);
+    onSubmitted(await submitDraft(parsed).finally(releaseDraft));
   });
 }
 

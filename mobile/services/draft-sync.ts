@@ -41,14 +41,15 @@ export async function sendDraft(
   }
 }
 
-const openInForm = new Set<string>();
+/** A draft's id occurs once for each hold on it. */
+const heldDraftIds: string[] = [];
 let lastRound = Promise.resolve();
 
-/** Keeps a draft from being sent while a form has it open. Gives the function that lets it go. */
+/** Excludes the draft `id` from `syncDrafts` until the returned function is called. */
 export function holdDraft(id: string): () => void {
-  openInForm.add(id);
+  heldDraftIds.push(id);
   return () => {
-    openInForm.delete(id);
+    heldDraftIds.splice(heldDraftIds.indexOf(id), 1);
     void syncDrafts();
   };
 }
@@ -56,16 +57,16 @@ export function holdDraft(id: string): () => void {
 async function syncDraft(id: string): Promise<void> {
   const draft = findDraft(id);
   const canSend = useConnection.getState().isOnline && useSession.getState().phase === 'active';
-  if (!draft || !canSend || openInForm.has(id) || !claimDraft.safeParse(draft).success) return;
+  if (!draft || !canSend || heldDraftIds.includes(id) || !claimDraft.safeParse(draft).success) return;
   try {
     await sendDraft(draft, (change) => {
       const latest = findDraft(id);
       if (latest) keepDraft({ ...latest, photos: change(latest.photos) });
     });
     await refreshEverything();
-    if (!openInForm.has(id) && isUnchanged(draft)) await forgetDraft(id);
+    if (!heldDraftIds.includes(id) && isUnchanged(draft)) await forgetDraft(id);
   } catch (error) {
-    if (refusalOf(error).code !== 'changed' || openInForm.has(id)) return;
+    if (refusalOf(error).code !== 'changed' || heldDraftIds.includes(id)) return;
     // It was submitted from elsewhere while this copy was edited, so the edits become a draft of their own.
     keepDraft({ ...(findDraft(id) ?? draft), id: randomUUID() });
     await forgetDraft(id, { keepPhotos: true });

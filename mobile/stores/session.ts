@@ -83,6 +83,7 @@ export async function beginSession(userId: string, token: string | null): Promis
   await device().vault.write(token);
   await storePresence(userId, Date.now());
   if (userId !== useSession.getState().userId) {
+    closeDrafts();
     closeCache();
     await Promise.all([openCache(userId), openDrafts(userId)]);
   }

@@ -11,3 +11,14 @@ export async function dropNextResponse(page: Page, urlPattern: string) {
     { times: 1 },
   );
 }
+
+/** Holds back all requests that match `urlPattern`, until the returned function is called. */
+export async function pauseRequests(page: Page, urlPattern: string) {
+  let resumeRequests;
+  const resumed = new Promise((resolve) => (resumeRequests = resolve));
+  await page.route(urlPattern, async (route) => {
+    await resumed;
+    await route.continue();
+  });
+  return resumeRequests;
+}
