@@ -55,9 +55,14 @@ export async function recoverPictures(confidential = false): Promise<Picture[]> 
   return isSameFormKind ? device().gallery.recoverPick() : [];
 }
 
+const activeUploads = new Set<Promise<string[]>>();
+
+/** Waits for `activeUploads` first, because a submission continues after its form is closed. */
 export async function removeConfidentialPhotos(): Promise<void> {
   const { photos } = device();
-  for (const key of await photos.keys()) if (key.startsWith(CONFIDENTIAL)) await photos.remove(key);
+  const keys = (await photos.keys()).filter((key) => key.startsWith(CONFIDENTIAL));
+  await Promise.allSettled(activeUploads);
+  for (const key of keys) await photos.remove(key);
 }
 
 async function upload(key: string): Promise<string> {
@@ -73,7 +78,16 @@ async function upload(key: string): Promise<string> {
  * Sends the photos that the server lacks, one at a time, and gives the ids of all. `onSent` is told after
  * each, so that a retry sends only those that are left.
  */
-export async function uploadPhotos(
+export function uploadPhotos(
+  photos: FormPhoto[],
+  onSent: (photo: Required<FormPhoto>) => void,
+): Promise<string[]> {
+  const activeUpload = uploadSequentially(photos, onSent);
+  activeUploads.add(activeUpload);
+  return activeUpload.finally(() => activeUploads.delete(activeUpload));
+}
+
+async function uploadSequentially(
   photos: FormPhoto[],
   onSent: (photo: Required<FormPhoto>) => void,
 ): Promise<string[]> {

@@ -40,6 +40,21 @@ test('Back during a claim’s upload submits the claim and leaves no draft', asy
   expect(uploads).toHaveLength(1);
 });
 
+test('Back during the upload of medical documents still files the request', async ({ team, phoneOf }) => {
+  const phone = await phoneOf(team.staff, '/medical');
+  await phone.tap('Request funds');
+  await phone.addPhotos(2);
+  await phone.type('Amount', '300');
+  const resumeRequests = await pauseRequests(phone.page, '**/api/photos');
+  await phone.tap('Submit');
+  await phone.tap('Back');
+  await phone.doesNotSee('Documents');
+
+  resumeRequests();
+
+  await expect(phone.control(/SGD 300\.00.*Pending/i)).toBeVisible();
+});
+
 test('a clock-in whose response was lost shows no advice to try again above Clock out', async ({
   company,
   team,
