@@ -39,5 +39,7 @@ export default {
   projects: ['ios', 'android'].map(project),
   globalSetup: './start-backend.js',
   globalTeardown: './stop-backend.js',
+  // More workers can exceed PostgreSQL's default `max_connections` of 100.
+  maxWorkers: 3,
   testTimeout: 180_000,
 };

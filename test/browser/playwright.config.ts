@@ -7,6 +7,8 @@ export default defineConfig({
   outputDir: '../../test-results',
   reporter: 'list',
   fullyParallel: true,
+  // More workers can exceed PostgreSQL's default `max_connections` of 100.
+  workers: 3,
   forbidOnly: true,
   timeout: 240_000,
   expect: { timeout: 30_000 },
