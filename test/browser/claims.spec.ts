@@ -158,3 +158,17 @@ test('when no fix arrives in 20 s, the form gives advice and the draft still sav
     .poll(() => team.staff.call('listClaims'))
     .toMatchObject({ items: [{ status: 'draft', amount: '40.00' }] });
 });
+
+test('a shutter tap before the camera’s first frame still takes the photo', async ({ team, phoneOf }) => {
+  const phone = await phoneOf(team.staff, '/claims/new');
+  await phone.tap('Camera');
+  const video = phone.page.locator('video');
+  await video.evaluate((element) => {
+    Object.defineProperty(element, 'readyState', { value: element.HAVE_NOTHING, configurable: true });
+  });
+
+  await phone.tap('Take photo');
+  await video.evaluate((element) => delete element.readyState);
+
+  await expect(phone.control('Remove photo 1')).toBeVisible();
+});

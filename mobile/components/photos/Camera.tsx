@@ -12,11 +12,27 @@ interface Props {
   onClose: () => void;
 }
 
+const MAX_CAPTURE_ATTEMPTS = 50;
+const CAPTURE_RETRY_DELAY_MS = 100;
+
+/** Retries while the camera has no frame yet: in a browser, `onCameraReady` fires before the first one. */
+async function capturePicture(camera: CameraView): Promise<Picture> {
+  for (let attempt = 1; ; attempt++) {
+    try {
+      return await camera.takePictureAsync({ shutterSound: false });
+    } catch (error) {
+      const isNotReady = (error as { code?: string }).code === 'ERR_CAMERA_NOT_READY';
+      if (!isNotReady || attempt === MAX_CAPTURE_ATTEMPTS) throw error;
+      await new Promise((resolve) => setTimeout(resolve, CAPTURE_RETRY_DELAY_MS));
+    }
+  }
+}
+
 export function Camera({ onTaken, onFailed, onClose }: Props): ReactElement {
   const camera = useRef<CameraView>(null);
   const [isReady, setReady] = useState(false);
   const take = useTask(() =>
-    camera.current?.takePictureAsync({ shutterSound: false }).then(onTaken, onFailed),
+    camera.current && capturePicture(camera.current).then(onTaken, onFailed),
   );
   const isDead = !isReady || take.isBusy;
 
