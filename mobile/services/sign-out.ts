@@ -1,5 +1,6 @@
 import { NO_SESSION } from '@lanyard/core/rules/sign-in';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Platform } from 'react-native';
 import { useAppearance } from '@/stores/appearance';
 import { endSession, useSession } from '@/stores/session';
 import { refusalOf } from '@/utils/refusals';
@@ -18,6 +19,8 @@ async function tellServer(): Promise<boolean> {
 /** Wipes the device at once, whether or not the server can be told. */
 export async function signOut(): Promise<void> {
   const telling = tellServer();
+  // The navigator starts from the browser's URL, and the next user must start on Home.
+  if (Platform.OS === 'web') window.history.replaceState(null, '', '/');
   await endSession();
   const appearanceKey = useAppearance.persist.getOptions().name;
   await AsyncStorage.multiRemove((await AsyncStorage.getAllKeys()).filter((key) => key !== appearanceKey));

@@ -59,3 +59,14 @@ test('Resend counts down to a deadline, also while the app is suspended', async 
   await phone.tap('Resend');
   await expect.poll(() => company.inbox.messages).toHaveLength(2);
 });
+
+test('after a sign-out, the next user starts on Home', async ({ company, team, phoneOf }) => {
+  const phone = await phoneOf(team.staff, '/profile');
+  await phone.tap('Sign out');
+
+  await phone.passWorkAccount(team.manager);
+  await phone.sees('Confirm it is you');
+  await phone.type('Code', company.lastCode(team.manager));
+
+  await phone.sees('My work');
+});

@@ -31,9 +31,7 @@ async function capturePicture(camera: CameraView): Promise<Picture> {
 export function Camera({ onTaken, onFailed, onClose }: Props): ReactElement {
   const camera = useRef<CameraView>(null);
   const [isReady, setReady] = useState(false);
-  const take = useTask(() =>
-    camera.current && capturePicture(camera.current).then(onTaken, onFailed),
-  );
+  const take = useTask(() => camera.current && capturePicture(camera.current).then(onTaken, onFailed));
   const isDead = !isReady || take.isBusy;
 
   const shutter = (
