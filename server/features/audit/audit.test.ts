@@ -29,5 +29,5 @@ test('the database lets no entry be changed or removed', async ({ company }) => 
 test('only the first sign-in logs a work account link', async ({ company, admin, team }) => {
   await signInAs(company, team.staff);
   await signInAs(company, team.staff);
-  expect(await historyOf(admin, team.staff)).toEqual([['link', 'Not linked', 'Linked']]);
+  expect(await historyOf(admin, team.staff)).toEqual([['link', null, 'Linked']]);
 });

@@ -42,7 +42,7 @@ async function tryCode(call: Call, challengeId: string, code: string): Promise<A
 /** Records the link that the first sign-in creates, with `user` as the actor. */
 function auditAccountLink(call: Call, user: User): Promise<void> {
   return audit({ ...call, user }, [
-    { subjectId: user.id, subject: user.displayName, field: 'link', was: 'Not linked', became: 'Linked' },
+    { subjectId: user.id, subject: user.displayName, field: 'link', was: null, became: 'Linked' },
   ]);
 }
 

@@ -1,6 +1,6 @@
 import { evidenceFor } from '@lanyard/test/server/approval-steps';
 import { test } from '@lanyard/test/server/fixtures';
-import { fundWallet, openRequest } from '@lanyard/test/server/steps';
+import { fundWallet, openRequest, signIn } from '@lanyard/test/server/steps';
 import { expect } from 'vitest';
 
 async function withdrawalBy(staff, manager) {
@@ -83,4 +83,12 @@ test('the payout list marks a withdrawal that follows a change of bank account',
   await withdrawalBy(staff, manager);
 
   expect((await finance.call('listPayouts')).items).toMatchObject([{ warnings: ['Details changed'] }]);
+});
+
+test('the work account link of a first sign-in is not marked as a change', async ({ company, team }) => {
+  await signIn(company, team.staff);
+
+  const withdrawal = await withdrawalBy(team.staff, team.manager);
+
+  expect((await evidenceFor(team.finance, withdrawal)).marks).toEqual([]);
 });
