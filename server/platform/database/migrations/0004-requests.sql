@@ -49,6 +49,8 @@ create table submitted_photos (
   request_id uuid not null references requests,
   primary key (photo_id, request_id)
 );
+-- For the foreign key check when a draft is deleted.
+create index submitted_photos_by_request on submitted_photos (request_id);
 
 create type timeline_action as enum ('submit', 'approve', 'reject', 'withdraw', 'pay');
 
