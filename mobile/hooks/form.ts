@@ -30,12 +30,21 @@ export function useCheckedForm<Typed extends FieldValues, Parsed>(
   return useForm({ resolver: zodResolver(ruled), defaultValues, mode: 'onTouched' });
 }
 
+const pendingUpdatesByControl = new WeakMap<object, Promise<void>>();
+
+/** Makes a submission of the form that owns `control` wait for `update`, and fail if `update` fails. */
+export function deferSubmitUntil(control: object, update: Promise<void>): Promise<void> {
+  pendingUpdatesByControl.set(control, update);
+  return update.finally(() => pendingUpdatesByControl.delete(control));
+}
+
 /** Validates `form` and calls `onValid` with the parsed values. An invalid form fails the task with `FIELDS_WRONG`. */
 export function useSubmit<Typed extends FieldValues, Parsed>(
   form: Form<Typed, Parsed>,
   onValid: (values: Parsed) => unknown,
 ): Task {
   return useTask(async () => {
+    await pendingUpdatesByControl.get(form.control);
     // `handleSubmit` publishes the field errors only after its `onInvalid` callback returns, so that must not throw.
     let isValid = false;
     await form.handleSubmit((values) => {

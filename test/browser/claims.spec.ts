@@ -1,3 +1,4 @@
+import { drawReceipt } from '@lanyard/dev/server/demo/receipt';
 import { about, fundWallet, submitClaim } from '../server/steps';
 import { expect, test } from './fixtures';
 
@@ -171,4 +172,26 @@ test('a shutter tap before the camera’s first frame still takes the photo', as
   await video.evaluate((element) => delete element.readyState);
 
   await expect(phone.control('Remove photo 1')).toBeVisible();
+});
+
+test('Submit waits for a photo that is still being compressed', async ({ team, phoneOf }) => {
+  const phone = await phoneOf(team.staff, '/claims/new');
+  await phone.addPhotos();
+  await phone.type('Amount', '40');
+  await phone.page.evaluate(() => {
+    const { toBlob } = HTMLCanvasElement.prototype;
+    const resumed = new Promise((resolve) => (window.resumeEncoding = resolve));
+    HTMLCanvasElement.prototype.toBlob = function (...args) {
+      void resumed.then(() => toBlob.apply(this, args));
+    };
+  });
+  await phone.chooseFiles('Gallery', [
+    { name: 'second.jpg', mimeType: 'image/jpeg', buffer: await drawReceipt() },
+  ]);
+
+  await phone.tap('Submit');
+  await phone.page.evaluate(() => window.resumeEncoding());
+
+  await phone.sees('Claim submitted');
+  expect((await team.staff.call('listClaims')).items[0].photoIds).toHaveLength(2);
 });

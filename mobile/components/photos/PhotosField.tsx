@@ -8,6 +8,7 @@ import { Button } from '@/components/common/Button';
 import { Split } from '@/components/common/Layout';
 import { Notice } from '@/components/common/Notice';
 import { FieldFrame, type FieldProps } from '@/components/form/FieldFrame';
+import { deferSubmitUntil } from '@/hooks/form';
 import { useTask } from '@/hooks/task';
 import { device } from '@/services/device';
 import { pickPictures, recoverPictures, removeConfidentialPhotos, takeIn } from '@/services/form-photos';
@@ -15,6 +16,8 @@ import type { Picture } from '@/services/gallery';
 import type { FormPhoto } from '@/stores/drafts';
 import { Camera } from './Camera';
 import { PhotoStrip } from './PhotoStrip';
+
+type PictureSource = () => Promise<Picture[]>;
 
 type Props<Values extends FieldValues, Parsed> = Omit<FieldProps<Values, Parsed>, 'label'> & {
   /** The photos leave the device with the form, and are never cached. */
@@ -37,7 +40,7 @@ export function PhotosField<Values extends FieldValues, Parsed>({
   const room = MOST_PHOTOS - photos.length;
   const [camera, setCamera] = useState<'closed' | 'open' | 'unusable'>('closed');
 
-  const add = useTask(async (source: () => Promise<Picture[]>) => {
+  async function addPictures(source: PictureSource): Promise<void> {
     const pictures = await source();
     let all = photos;
     for (const picture of pictures.slice(0, room)) {
@@ -52,7 +55,8 @@ export function PhotosField<Values extends FieldValues, Parsed>({
       throw new Refused(
         refuse('photo_not_added', `${sayCount(missed, 'photo')} could not be added. ${reason}`),
       );
-  });
+  }
+  const add = useTask((source: PictureSource) => deferSubmitUntil(control, addPictures(source)));
 
   const recover = useEffectEvent(async () => {
     const pictures = await recoverPictures(confidential);
