@@ -40,9 +40,9 @@ insert into photos (id, owner_id, storage_key, width, height, hash, taken_at, at
   (pg_temp.id('receipt'), pg_temp.id('worker'), '2027-01/receipt', 600, 800, sha256('receipt'), '2027-01-11 09:00', true),
   (pg_temp.id('document'), pg_temp.id('worker'), '2027-01/document', 600, 800, sha256('document'), '2027-01-14 09:00', true);
 
-insert into payment_runs (id, version, created_at, created_by, exported_at, exported_by, paid_at, paid_by, reference) values
-  (pg_temp.id('paid run'), 2, '2027-01-20 09:00', pg_temp.id('finance'), '2027-01-20 09:30', pg_temp.id('finance'), '2027-01-20 10:00', pg_temp.id('finance'), 'GIRO 0120'),
-  (pg_temp.id('open run'), 1, '2027-01-29 09:00', pg_temp.id('finance'), null, null, null, null, null);
+insert into payment_runs (id, version, created_at, created_by, exported_at, exported_by, paid_at, paid_by, reference, paid_count, paid_total) values
+  (pg_temp.id('paid run'), 2, '2027-01-20 09:00', pg_temp.id('finance'), '2027-01-20 09:30', pg_temp.id('finance'), '2027-01-20 10:00', pg_temp.id('finance'), 'GIRO 0120', 1, 70.10),
+  (pg_temp.id('open run'), 1, '2027-01-29 09:00', pg_temp.id('finance'), null, null, null, null, null, null, null);
 
 insert into requests (id, target_type, user_id, status, version, amount, photo_ids, created_at, submitted_at, decided_at, decided_by, paid_at, payment_run_id, hidden) values
   (pg_temp.id('draft claim'), 'claim', pg_temp.id('worker'), 'draft', 1, null, '{}', '2027-01-09 09:00', null, null, null, null, null, false),

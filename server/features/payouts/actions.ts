@@ -17,7 +17,7 @@ import { lockRequesters } from '../../platform/database/locks';
 import type { Download } from '../../platform/http/handlers';
 import { exportSheet } from '../exports/download';
 import { runSheet } from '../exports/money-sheets';
-import { decide } from '../requests/actions';
+import { decideLocked } from '../requests/actions';
 import { loadRun, payableIds, selectPayouts } from './queries';
 
 /** A run is always locked before the people in it. */
@@ -96,11 +96,18 @@ export async function payRun(call: StaffCall, runId: string, payment: RunPayment
   const ids = run.items.map(({ id }) => id);
   await releaseHolds(db, ids);
   for (const payout of run.items) {
-    await decide(call, payout, 'pay', { version: payout.version, comment: reference });
+    await decideLocked(call, payout, 'pay', { version: payout.version, comment: reference });
   }
   await db
     .updateTable('paymentRuns')
-    .set({ version: run.version + 1, paidAt: now, paidBy: user.id, reference })
+    .set({
+      version: run.version + 1,
+      paidAt: now,
+      paidBy: user.id,
+      reference,
+      paidCount: run.count,
+      paidTotal: run.total,
+    })
     .where('id', '=', runId)
     .execute();
   return loadRun(db, runId);

@@ -15,12 +15,16 @@ import { warningLabels } from '../requests/evidence';
 /** Each request with its payee, as `person`, and with all that says where its money goes. */
 export const PAYOUT_TABLES = sql`requests
   join users person on person.id = requests.user_id
-  left join withdrawals on withdrawals.id = requests.id
   left join transfers on transfers.request_id = requests.id`;
+
+/** The account of a request that has no transfer yet. As a join, `withdrawals` would be scanned whole. */
+const REQUESTED_ACCOUNT = sql`coalesce(
+  (select bank_last4 from withdrawals where withdrawals.id = requests.id), person.bank_last4
+)`;
 
 export const PAYOUT_ACCOUNT = sql`case
   when transfers.request_id is not null then transfers.bank_last4
-  else coalesce(withdrawals.bank_last4, person.bank_last4)
+  else ${REQUESTED_ACCOUNT}
 end`;
 
 const PAYOUT_COLUMNS = sql`
@@ -51,7 +55,7 @@ const selectWaiting = prepare(
 type Payer = Slots<{ payerId: string }>;
 
 function payableBy({ payerId }: Payer): RawBuilder<unknown> {
-  return sql`${PAYOUT_TABLES} where ${IS_WAITING} and user_id <> ${payerId} and ${PAYOUT_ACCOUNT} is not null`;
+  return sql`${PAYOUT_TABLES} where ${IS_WAITING} and user_id <> ${payerId} and ${REQUESTED_ACCOUNT} is not null`;
 }
 
 const sumPayable = prepare(
@@ -68,10 +72,13 @@ const selectPayable = prepare(
 
 export async function waitingPayouts({ db, user, now }: StaffCall, page: PageQuery): Promise<PayoutList> {
   const [canWait, at, id] = page.cursor ? readCursor(page.cursor, queueKey) : [false, '-infinity', FIRST_ID];
-  const payouts = await selectWaiting(db, { canWait, at, id, rows: page.limit + 1, now });
+  const [payouts, payable] = await Promise.all([
+    selectWaiting(db, { canWait, at, id, rows: page.limit + 1, now }),
+    one(sumPayable(db, { payerId: user.id })),
+  ]);
   return {
     ...toPage(payouts, page, (last) => [last.targetType !== 'medical', last.submittedAt, last.id]),
-    payable: await one(sumPayable(db, { payerId: user.id })),
+    payable,
   };
 }
 
@@ -100,9 +107,9 @@ const RUNS = sql`
     (select display_name from users where users.id = run.exported_by) as exported_by_name,
     (select display_name from users where users.id = run.paid_by) as paid_by_name
   from payment_runs run, lateral (
-    select count(*), coalesce(sum(amount), 0.00) as total
+    select coalesce(run.paid_count, count(*)) as count, coalesce(run.paid_total, sum(amount), 0.00) as total
     from transfers join requests on requests.id = transfers.request_id
-    where transfers.run_id = run.id
+    where transfers.run_id = run.id and run.paid_at is null
   ) items`;
 
 const selectRuns = prepare(

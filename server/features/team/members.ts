@@ -31,8 +31,8 @@ export function teamOf({ user, today }: StaffCall): Team {
 /** A table named `person`, of the team's members who still work here. */
 export function activeMembers({ managerId, today }: Slots<Team>): RawBuilder<unknown> {
   return sql`(
-    select users.id, display_name from ${reportingLines(today)} join users on users.id = line.user_id
-    where line.manager_id = ${managerId} and users.active
+    select user_id as id, user_name as display_name from ${reportingLines(today)}
+    where manager_id = ${managerId} and is_user_active
   ) person`;
 }
 

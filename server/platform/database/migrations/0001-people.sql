@@ -17,7 +17,7 @@ create table users (
   locked_until timestamptz(3),
   created_at timestamptz(3) not null
 );
-create index users_by_manager on users (manager_id);
+create index users_by_manager on users (manager_id) include (id, display_name, active);
 create index users_by_name on users (lower(display_name), id);
 create index users_who_administer on users (id) where active and 'admin' = any (roles);
 create index users_in_finance on users (id) where active and 'finance' = any (roles);
@@ -36,16 +36,16 @@ create index acting_managers_by_stand_in on acting_managers (acting_id, end_date
 -- Who decides for whom on a day. An acting manager takes the whole team but themselves, who stay with
 -- their own manager. The planner inlines this, so it can be asked from either side.
 create function reporting_lines(on_day date)
-returns table (user_id uuid, manager_id uuid, acting_for_id uuid)
+returns table (user_id uuid, manager_id uuid, acting_for_id uuid, user_name text, is_user_active boolean)
 language sql stable as $$
-  select person.id, person.manager_id, null::uuid
+  select person.id, person.manager_id, null::uuid, person.display_name, person.active
   from users manager
   left join (acting_managers acting join users stand_in on stand_in.id = acting.acting_id and stand_in.active)
     on acting.manager_id = manager.id and on_day between acting.start_date and acting.end_date
   join users person on person.manager_id = manager.id
   where manager.active and (acting.acting_id is null or acting.acting_id = person.id)
   union all
-  select person.id, acting.acting_id, acting.manager_id
+  select person.id, acting.acting_id, acting.manager_id, person.display_name, person.active
   from acting_managers acting
   join users stand_in on stand_in.id = acting.acting_id and stand_in.active
   join users person on person.manager_id = acting.manager_id and person.id <> acting.acting_id

@@ -8,7 +8,11 @@ create table payment_runs (
   exported_by uuid references users,
   paid_at timestamptz(3),
   paid_by uuid references users,
-  reference text check ((reference is null) = (paid_at is null))
+  reference text,
+  -- Stored at payment, so that a list of runs does not read all their transfers.
+  paid_count integer,
+  paid_total numeric(20, 2),
+  check (num_nulls(paid_at, reference, paid_count, paid_total) in (0, 4))
 );
 create index payment_runs_by_time on payment_runs (created_at desc, id desc);
 
