@@ -1,12 +1,12 @@
 import type { ServerOptions } from 'node:https';
 import cookie from '@fastify/cookie';
-import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
 import { API_PREFIX } from '@lanyard/core/api';
 import { NOT_FOUND, Refused } from '@lanyard/core/rules/refusal';
 import Fastify, { LogController, type FastifyInstance } from 'fastify';
+import helmet from 'helmet';
 import { handlers } from './features';
 import type { Services } from './platform/call';
 import { answerFailure } from './platform/http/failures';
@@ -17,6 +17,14 @@ export interface Transport {
   https?: ServerOptions;
   trustProxy?: string;
 }
+
+// @fastify/helmet would parse its options again on every request.
+const setSecurityHeaders = helmet({
+  contentSecurityPolicy: {
+    useDefaults: false,
+    directives: { defaultSrc: ["'none'"], frameAncestors: ["'none'"] },
+  },
+});
 
 /** The API, built from the services that an entry point hands in. The entry point adds the pages. */
 export async function buildApp(services: Services, transport: Transport = {}): Promise<FastifyInstance> {
@@ -30,7 +38,9 @@ export async function buildApp(services: Services, transport: Transport = {}): P
 
   await app.register(
     async (api) => {
-      await api.register(helmet);
+      api.addHook('onRequest', (request, reply, done) =>
+        setSecurityHeaders(request.raw, reply.raw, () => done()),
+      );
       await api.register(cookie);
       await api.register(multipart);
       await api.register(rateLimit, { global: false });

@@ -1,5 +1,10 @@
 import type { Call } from './call';
+import { prepareCommand, type Slots } from './database/prepare';
 import type { DeliveryChannel } from './database/tables';
+
+const deleteFault = prepareCommand((db, { channel }: Slots<{ channel: DeliveryChannel }>) =>
+  db.deleteFrom('deliveryFaults').where('channel', '=', channel),
+);
 
 /** Sends, and keeps the reason for the administrator for as long as the channel is failing. */
 export async function deliver(
@@ -18,5 +23,5 @@ export async function deliver(
       .execute();
     throw error;
   }
-  await db.deleteFrom('deliveryFaults').where('channel', '=', channel).execute();
+  await deleteFault(db, { channel });
 }

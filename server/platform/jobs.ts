@@ -2,7 +2,7 @@ import { Logger, run, type Runner, type RunnerOptions, type TaskList } from 'gra
 import { sql } from 'kysely';
 import { beginCall, type Call, type Services } from './call';
 import { openPool, type Database } from './database/connection';
-import { prepare, type Slots } from './database/prepare';
+import { prepareCommand, type Slots } from './database/prepare';
 
 const POOL_SIZE = 4;
 /** Ahead of the default priority 0, so a mail backlog does not delay scheduled jobs. */
@@ -20,7 +20,7 @@ export interface Job<Payload = never> extends JobDescription<Payload> {
   queue(db: Database, payload: Payload): Promise<void>;
 }
 
-const addJob = prepare(
+const addJob = prepareCommand(
   (_, job: Slots<{ name: string; payload: string }>) =>
     sql`select from graphile_worker.add_job(${job.name}::text, ${job.payload}::json)`,
 );

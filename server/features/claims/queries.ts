@@ -1,7 +1,7 @@
 import type { Claim, ClaimDraft } from '@lanyard/core/api/claims';
 import type { Money } from '@lanyard/core/rules/money';
 import { sql } from 'kysely';
-import { prepare, type Slots } from '../../platform/database/prepare';
+import { prepare, prepareCommand, type Slots } from '../../platform/database/prepare';
 
 interface DraftRow extends ClaimDraft {
   id: string;
@@ -11,7 +11,7 @@ interface DraftRow extends ClaimDraft {
 }
 
 /** Adds the draft or replaces its fields. Leaves alone an id that is not a draft claim of that person. */
-export const upsertDraft = prepare(
+export const upsertDraft = prepareCommand(
   (_, draft: Slots<DraftRow>) => sql`
     with request as (
       insert into requests (id, target_type, user_id, status, amount, photo_ids, created_at)
@@ -30,7 +30,7 @@ export const upsertDraft = prepare(
 
 export type ClaimPlace = Pick<Claim, 'lat' | 'lng' | 'accuracyM' | 'mocked' | 'fromBrowser'>;
 
-export const updatePlace = prepare((db, { id, ...place }: Slots<ClaimPlace & { id: string }>) =>
+export const updatePlace = prepareCommand((db, { id, ...place }: Slots<ClaimPlace & { id: string }>) =>
   db.updateTable('claims').set(place).where('id', '=', id),
 );
 

@@ -3,7 +3,7 @@ import type { ClockTime, Day, Instant } from '@lanyard/core/rules/calendar';
 import { LONGEST_CORRECTION_HOURS, type Span, type TakenSpan } from '@lanyard/core/rules/corrections';
 import { sql } from 'kysely';
 import type { Database } from '../../platform/database/connection';
-import { one, prepare, type Slots } from '../../platform/database/prepare';
+import { one, prepare, prepareCommand, type Slots } from '../../platform/database/prepare';
 import { DEADLINE } from '../attendance/queries';
 
 const selectInstant = prepare(
@@ -42,6 +42,7 @@ export const selectTaken = prepare(
 
 export type Proposal = Pick<Correction, 'attendanceId' | 'siteId' | 'startAt' | 'endAt' | 'reason'>;
 
-export const insertCorrection = prepare((db, correction: Slots<Proposal & { id: string; userId: string }>) =>
-  db.insertInto('corrections').values(correction),
+export const insertCorrection = prepareCommand(
+  (db, correction: Slots<Proposal & { id: string; userId: string }>) =>
+    db.insertInto('corrections').values(correction),
 );

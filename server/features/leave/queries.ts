@@ -2,7 +2,7 @@ import type { Holiday, LeaveAsked, LeaveBalance } from '@lanyard/core/api/leave'
 import type { Day } from '@lanyard/core/rules/calendar';
 import type { LeaveState } from '@lanyard/core/rules/leave';
 import { sql, type Expression, type RawBuilder } from 'kysely';
-import { prepare, type Slots } from '../../platform/database/prepare';
+import { prepare, prepareCommand, type Slots } from '../../platform/database/prepare';
 
 /** A person's balance of each type in a year. A condition on `leave_types` may follow it. */
 export function balancesOf(userId: Expression<unknown>, year: Expression<unknown>): RawBuilder<LeaveBalance> {
@@ -68,7 +68,7 @@ interface LeaveRow extends LeaveAsked {
   parts: number[];
 }
 
-export const insertLeave = prepare(
+export const insertLeave = prepareCommand(
   (_, leave: Slots<LeaveRow>) => sql`
     with request as (
       insert into leave_requests (id, user_id, leave_type_id, start_date, end_date, half_day, days, reason)

@@ -2,7 +2,7 @@ import type { MedicalAllowance } from '@lanyard/core/api/medical';
 import { yearOf } from '@lanyard/core/rules/calendar';
 import { sql, type Selectable } from 'kysely';
 import type { StaffCall } from '../../platform/call';
-import { one, prepare, type Slots } from '../../platform/database/prepare';
+import { one, prepare, prepareCommand, type Slots } from '../../platform/database/prepare';
 import type { MedicalRequests } from '../../platform/database/tables';
 
 // A medical request has no draft, so it is created at the moment when it is submitted.
@@ -23,6 +23,6 @@ export function myAllowance({ db, user, today }: StaffCall): Promise<MedicalAllo
   return one(selectAllowance(db, { userId: user.id, year: yearOf(today) }));
 }
 
-export const insertMedical = prepare((db, medical: Slots<Selectable<MedicalRequests>>) =>
+export const insertMedical = prepareCommand((db, medical: Slots<Selectable<MedicalRequests>>) =>
   db.insertInto('medicalRequests').values(medical),
 );

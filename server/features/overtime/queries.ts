@@ -2,7 +2,7 @@ import type { OvertimeAsked, OvertimeTotals } from '@lanyard/core/api/overtime';
 import type { Day } from '@lanyard/core/rules/calendar';
 import type { BookedOvertime } from '@lanyard/core/rules/overtime';
 import { sql, type Selectable } from 'kysely';
-import { prepare, type Slots } from '../../platform/database/prepare';
+import { prepare, prepareCommand, type Slots } from '../../platform/database/prepare';
 import type { OvertimeRequests } from '../../platform/database/tables';
 
 type Occasion = Pick<OvertimeAsked, 'date' | 'siteId'> & { userId: string };
@@ -18,8 +18,9 @@ export const selectOvertimeState = prepare(
     ) other`,
 );
 
-export const insertOvertime = prepare((db, overtime: Slots<Omit<Selectable<OvertimeRequests>, 'status'>>) =>
-  db.insertInto('overtimeRequests').values(overtime),
+export const insertOvertime = prepareCommand(
+  (db, overtime: Slots<Omit<Selectable<OvertimeRequests>, 'status'>>) =>
+    db.insertInto('overtimeRequests').values(overtime),
 );
 
 export const sumMonth = prepare(

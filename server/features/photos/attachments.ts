@@ -4,7 +4,7 @@ import { Refused } from '@lanyard/core/rules/refusal';
 import { sql } from 'kysely';
 import type { StaffCall } from '../../platform/call';
 import type { Database } from '../../platform/database/connection';
-import { prepare, type Slots } from '../../platform/database/prepare';
+import { prepare, prepareCommand, type Slots } from '../../platform/database/prepare';
 
 const markAttached = prepare((db, { ownerId, ids }: Slots<{ ownerId: string; ids: string[] }>) =>
   db
@@ -22,7 +22,7 @@ export async function attachPhotos({ db, user }: StaffCall, ids: string[]): Prom
   if (attached.length < ids.length) throw new Refused(PHOTO_MISSING);
 }
 
-const insertSubmitted = prepare(
+const insertSubmitted = prepareCommand(
   (_, { id, photoIds }: Slots<{ id: string; photoIds: string[] }>) =>
     sql`insert into submitted_photos select unnest(${photoIds}::uuid[]), ${id}::uuid on conflict do nothing`,
 );

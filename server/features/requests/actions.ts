@@ -9,7 +9,7 @@ import { v7 as newId } from 'uuid';
 import type { StaffCall } from '../../platform/call';
 import type { Database } from '../../platform/database/connection';
 import { lockRequesters } from '../../platform/database/locks';
-import { one, prepare, type Slots } from '../../platform/database/prepare';
+import { one, prepare, prepareCommand, type Slots } from '../../platform/database/prepare';
 import { attachPhotos, showPhotosWith } from '../photos/attachments';
 import { storedKind } from './kinds';
 import { loadRequest, REQUEST_COLUMNS } from './records';
@@ -23,7 +23,7 @@ interface Filing<Type> {
   photoIds?: string[];
 }
 
-const insertPending = prepare(
+const insertPending = prepareCommand(
   (db, { now, ...request }: Slots<Filing<TargetType> & { id: string; userId: string; now: string }>) =>
     db.insertInto('requests').values({ ...request, status: 'pending', createdAt: now, submittedAt: now }),
 );

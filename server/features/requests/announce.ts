@@ -47,11 +47,17 @@ async function lettersAbout(call: Call, key: TimelineKey): Promise<Letter[]> {
   return [{ to: ownerEmail, subject: `${title} ${OUTCOMES[action]}: ${figure}`, paragraphs, link }];
 }
 
-/** Words the mail about one timeline entry. Each letter is a job of its own, so a retry repeats no other. */
+/** Sends the mail about one timeline entry. Several letters become a job each, so that a retry repeats no other. */
 export const announce = defineJob<TimelineKey>({
   name: 'announce',
-  run: (outside, entry) =>
-    inTransaction(outside, async (call) => {
-      for (const letter of await lettersAbout(call, entry)) await sendLetter.queue(call.db, letter);
-    }),
+  async run(call, entry) {
+    const letters = await lettersAbout(call, entry);
+    if (letters.length > 1) {
+      await inTransaction(call, async ({ db }) => {
+        for (const letter of letters) await sendLetter.queue(db, letter);
+      });
+    } else if (letters[0]) {
+      await sendLetter.run(call, letters[0]);
+    }
+  },
 });

@@ -50,7 +50,7 @@ export function selectRequests(db: Database): SelectQueryBuilder<DB, 'requests',
 
 export function toRequest({ ownFields, ...base }: StoredRequest): AnyRequest {
   // On Node 20, adding properties after a spread creates a hidden class for each object, which is slow.
-  return Object.assign(base, ownFields) as AnyRequest;
+  return Object.assign(ownFields, base) as AnyRequest;
 }
 
 /**

@@ -5,7 +5,7 @@ import type { Action } from '@lanyard/core/rules/statuses';
 import { sql } from 'kysely';
 import type { StaffCall } from '../../platform/call';
 import type { Database } from '../../platform/database/connection';
-import { prepare, type Slots } from '../../platform/database/prepare';
+import { prepare, prepareCommand, type Slots } from '../../platform/database/prepare';
 import { announce } from './announce';
 
 interface Entry {
@@ -19,7 +19,7 @@ interface Entry {
   at: string;
 }
 
-const insertEntryAndJob = prepare((db, entry: Slots<Entry>) =>
+const insertEntryAndJob = prepareCommand((db, entry: Slots<Entry>) =>
   db
     .insertInto('approvalActions')
     .values({ ...entry, facts: sql`${entry.facts}::jsonb` })

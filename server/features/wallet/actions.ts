@@ -18,11 +18,13 @@ export async function requestWithdrawal(call: StaffCall, amount: Money): Promise
 /** Finance withdraws for someone who can no longer sign in. */
 export async function raiseFinalWithdrawal(call: StaffCall, userId: string): Promise<Withdrawal> {
   await lockPerson(call.db, userId);
-  const person = await call.db
-    .selectFrom('users')
-    .select(['id', 'displayName', 'active'])
-    .where('id', '=', userId)
-    .executeTakeFirstOrThrow();
+  const person = found(
+    await call.db
+      .selectFrom('users')
+      .select(['id', 'displayName', 'active'])
+      .where('id', '=', userId)
+      .executeTakeFirst(),
+  );
   const wallet = await walletOf(call.db, userId);
   enforce(checkFinalWithdrawal({ ...person, ...wallet }));
   return fileWithdrawal(call, userId, wallet.available, wallet);

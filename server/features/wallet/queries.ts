@@ -3,7 +3,7 @@ import type { Wallet, WalletEntry } from '@lanyard/core/api/wallet';
 import { sql, type Expression, type RawBuilder, type Selectable } from 'kysely';
 import type { Database } from '../../platform/database/connection';
 import type { NewestFirst } from '../../platform/database/paging';
-import { one, prepare, type Slots } from '../../platform/database/prepare';
+import { one, prepare, prepareCommand, type Slots } from '../../platform/database/prepare';
 import type { WalletCredits, Withdrawals } from '../../platform/database/tables';
 
 /** The wallet of each row of `users`. */
@@ -61,10 +61,10 @@ export const selectEntries = prepare(
     order by created_at desc, id desc limit ${rows}`,
 );
 
-export const insertCredit = prepare((db, credit: Slots<Selectable<WalletCredits>>) =>
+export const insertCredit = prepareCommand((db, credit: Slots<Selectable<WalletCredits>>) =>
   db.insertInto('walletCredits').values(credit),
 );
 
-export const insertWithdrawal = prepare((db, withdrawal: Slots<Selectable<Withdrawals>>) =>
+export const insertWithdrawal = prepareCommand((db, withdrawal: Slots<Selectable<Withdrawals>>) =>
   db.insertInto('withdrawals').values(withdrawal),
 );

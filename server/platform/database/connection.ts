@@ -1,6 +1,6 @@
-import { Kysely, PostgresDialect, type PostgresPool, type PostgresPoolClient } from 'kysely';
+import { Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
-import { statementName } from './prepare';
+import { adaptClient } from './client';
 import { caseConverter, typeParsers } from './rows';
 import type { DB } from './tables';
 
@@ -35,26 +35,14 @@ export function openDatabase(url: string, timeZone: string): Database {
   const pool = openPool(url, {
     types: typeParsers,
     idleTimeoutMillis: 0,
+    pipeline: true,
     onConnect: (client) =>
       client.query(`set time zone ${pg.escapeLiteral(timeZone)}; set datestyle = iso; ${PLANNER_SETTINGS}`),
   });
   return new Kysely<DB>({
-    dialect: new PostgresDialect({ pool: adaptPool(pool) }),
+    dialect: new PostgresDialect({
+      pool: { connect: () => pool.connect().then(adaptClient), end: () => pool.end() },
+    }),
     plugins: [caseConverter],
   });
-}
-
-/** Gives Kysely clients that name the statements from `prepare` and return rows with camelCase keys. */
-function adaptPool(pool: pg.Pool): PostgresPool {
-  return {
-    end: () => pool.end(),
-    async connect() {
-      const client = await pool.connect();
-      async function query(text: string, values: unknown[]): Promise<unknown> {
-        const result = await client.query({ name: statementName(text), text, values, rowMode: 'array' });
-        return { command: result.command, rowCount: result.rowCount, rows: caseConverter.createRows(result) };
-      }
-      return { query, release: client.release } as PostgresPoolClient;
-    },
-  };
 }

@@ -8,10 +8,18 @@ class Slot {
   constructor(readonly name: string) {}
 }
 
-const names = new Map<string, string>();
+type BuildQuery<Args, Row> = (db: Kysely<DB>, args: Slots<Args>) => Compilable<Row> | RawBuilder<Row>;
 
-export function statementName(text: string): string | undefined {
-  return names.get(text);
+interface Statement {
+  name: string;
+  /** True for a statement from `prepareCommand`. */
+  isCommand: boolean;
+}
+
+const statementsByText = new Map<string, Statement>();
+
+export function findStatement(text: string): Statement | undefined {
+  return statementsByText.get(text);
 }
 
 /**
@@ -19,25 +27,41 @@ export function statementName(text: string): string | undefined {
  * than running it does. Write constants with `sql.lit`, or the plan cannot use a partial index.
  */
 export function prepare<Args extends object, Row>(
-  build: (db: Kysely<DB>, args: Slots<Args>) => Compilable<Row> | RawBuilder<Row>,
+  build: BuildQuery<Args, Row>,
+  { isCommand = false } = {},
 ): (db: Kysely<DB>, args: Args) => Promise<Row[]> {
   const variants = new Map<string, CompiledQuery<Row>>();
 
   return async (db, args) => {
-    const given = Object.keys(args).filter((name) => args[name as keyof Args] !== undefined);
-    let query = variants.get(given.join());
+    const argumentNames = Object.keys(args).filter((name) => args[name as keyof Args] !== undefined);
+    const variantKey = argumentNames.join();
+    let query = variants.get(variantKey);
     if (!query) {
-      const slots = Object.fromEntries(given.map((name) => [name, sql.val(new Slot(name))]));
+      const slots = Object.fromEntries(argumentNames.map((name) => [name, sql.val(new Slot(name))]));
       query = build(db, slots as Slots<Args>).compile(db);
-      variants.set(given.join(), query);
-      if (!names.has(query.sql)) names.set(query.sql, `lanyard_${names.size}`);
+      variants.set(variantKey, query);
+      if (!statementsByText.has(query.sql)) {
+        statementsByText.set(query.sql, { name: `lanyard_${statementsByText.size}`, isCommand });
+      }
     }
     const parameters = query.parameters.map((value) =>
       value instanceof Slot ? args[value.name as keyof Args] : value,
     );
-    const { rows } = await db.executeQuery<Row>({ ...query, parameters });
+    // Spreading `query` would be slow, because it is frozen.
+    const boundQuery = { sql: query.sql, query: query.query, queryId: query.queryId, parameters };
+    const { rows } = await db.executeQuery<Row>(boundQuery);
     return rows;
   };
+}
+
+/**
+ * `prepare` for a statement whose result is not read. In a transaction it resolves once the statement is sent, and
+ * its error is thrown by a later statement or by the commit.
+ */
+export function prepareCommand<Args extends object>(
+  build: BuildQuery<Args, unknown>,
+): (db: Kysely<DB>, args: Args) => Promise<unknown> {
+  return prepare(build, { isCommand: true });
 }
 
 /** The row of a query that always gives one. */

@@ -2,11 +2,11 @@ import { REPLAYED_HEADER } from '@lanyard/core/api';
 import { refuse, Refused } from '@lanyard/core/rules/refusal';
 import type { FastifyReply } from 'fastify';
 import { inTransaction, type StaffCall } from '../call';
-import { prepare, type Slots } from '../database/prepare';
+import { prepareCommand, type Slots } from '../database/prepare';
 
 const LONGEST_KEY = 200;
 
-const keepAnswer = prepare(
+const keepAnswer = prepareCommand(
   (db, row: Slots<{ userId: string; key: string; path: string; answer: string; createdAt: string }>) =>
     db.insertInto('idempotencyKeys').values(row),
 );
