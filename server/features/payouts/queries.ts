@@ -27,12 +27,14 @@ export const PAYOUT_ACCOUNT = sql`case
   else ${REQUESTED_ACCOUNT}
 end`;
 
-const PAYOUT_COLUMNS = sql`
-  requests.id, target_type, user_id, status, requests.version, amount, submitted_at, paid_at, payment_run_id,
-  person.display_name as payee_name, ${PAYOUT_ACCOUNT} as bank_last4,
-  ${PAYOUT_ACCOUNT} is distinct from person.bank_last4 as bank_changed`;
+function buildPayoutColumns(account: RawBuilder<unknown>): RawBuilder<unknown> {
+  return sql`
+    requests.id, target_type, user_id, status, requests.version, amount, submitted_at, paid_at, payment_run_id,
+    person.display_name as payee_name, ${account} as bank_last4,
+    ${account} is distinct from person.bank_last4 as bank_changed`;
+}
 
-const PAYOUTS = sql`select ${PAYOUT_COLUMNS} from ${PAYOUT_TABLES}`;
+const PAYOUTS = sql`select ${buildPayoutColumns(PAYOUT_ACCOUNT)} from ${PAYOUT_TABLES}`;
 
 const IS_WAITING = sql`payment_run_id is null and (
   (target_type = 'withdrawal' and status = 'pending')
@@ -47,7 +49,8 @@ const selectWaiting = prepare(
     _,
     { now, ...after }: Slots<{ canWait: boolean; at: string; id: string; rows: number; now: string }>,
   ) => sql<WaitingPayout>`
-    select ${PAYOUT_COLUMNS}, ${warningLabels(now)} as warnings from ${PAYOUT_TABLES}
+    select ${buildPayoutColumns(REQUESTED_ACCOUNT)}, ${warningLabels(now)} as warnings
+    from ${PAYOUT_TABLES}
     where ${IS_WAITING} and (${QUEUE_ORDER}) > (${after.canWait}, ${after.at}, ${after.id})
     order by ${QUEUE_ORDER} limit ${after.rows}`,
 );

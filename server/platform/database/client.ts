@@ -3,6 +3,18 @@ import type pg from 'pg';
 import { findStatement } from './prepare';
 import { caseConverter } from './rows';
 
+const adaptersByClient = new WeakMap<pg.PoolClient, PostgresPoolClient>();
+
+/** Returns the same adapter for the same client, so that Kysely reuses its connection object. */
+export function adaptClient(client: pg.PoolClient): PostgresPoolClient {
+  let adapter = adaptersByClient.get(client);
+  if (!adapter) {
+    adapter = createAdapter(client);
+    adaptersByClient.set(client, adapter);
+  }
+  return adapter;
+}
+
 /**
  * Adapts a client in pg's pipeline mode to Kysely. It names the statements from `prepare`, and returns rows with
  * camelCase keys.
@@ -11,7 +23,7 @@ import { caseConverter } from './rows';
  * each. PostgreSQL still runs statements in order. The next statement that waits, COMMIT at the latest, rejects with
  * the first error among them.
  */
-export function adaptClient(client: pg.PoolClient): PostgresPoolClient {
+function createAdapter(client: pg.PoolClient): PostgresPoolClient {
   const pendingResults: Promise<unknown>[] = [];
   let isInTransaction = false;
 
@@ -33,5 +45,5 @@ export function adaptClient(client: pg.PoolClient): PostgresPoolClient {
     return { command: result.command, rowCount: result.rowCount, rows: caseConverter.createRows(result) };
   }
 
-  return { query, release: client.release } as PostgresPoolClient;
+  return { query, release: (destroy?: boolean) => client.release(destroy) } as PostgresPoolClient;
 }

@@ -31,7 +31,7 @@ export async function commitOnce<Answer>(
   try {
     return await inTransaction(call, async (inside) => {
       const answer = await work(inside);
-      await keepAnswer(inside.db, { ...identity, answer: JSON.stringify(answer), createdAt: call.now });
+      await keepAnswer(inside.db, { answer: JSON.stringify(answer), createdAt: call.now, ...identity });
       return answer;
     });
   } catch (error) {
