@@ -21,6 +21,7 @@ export const requestRow = requestBase
     title: z.string(),
     when: z.string(),
     figure: z.string(),
+    note: z.string(),
   });
 export type RequestRow = z.output<typeof requestRow>;
 

@@ -126,5 +126,6 @@ export function rowOf(request: AnyRequest, requesterName: string, currency: stri
     title,
     when,
     figure,
+    note: kindOf(request).getNote?.(request) ?? '',
   };
 }

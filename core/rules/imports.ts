@@ -32,7 +32,7 @@ export const IMPORT_COLUMNS = {
     lng: { heading: 'Longitude', hint: 'Required for a new site. Degrees, such as 103.8198' },
     radiusM: { heading: 'Radius', hint: 'Required for a new site. Metres, such as 200' },
     everyone: { heading: 'Everyone', hint: 'Yes if all staff may clock in there' },
-    active: { heading: 'Active', hint: 'No closes the site' },
+    active: { heading: 'Active', hint: 'Write No to close the site' },
   },
   people: {
     email: { heading: 'E-mail', hint: 'Required. Their work account’s sign-in name' },

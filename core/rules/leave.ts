@@ -120,10 +120,13 @@ function checkBalances(leaveDays: readonly LeaveDay[], balances: readonly LeaveB
   if (balances.length === 0) return UNKNOWN_TYPE;
   const short = balances.find((balance) => countDays(leaveDays, balance.year) > daysLeft(balance));
   if (!short) return null;
-  const { name, year, grantedDays, entitledDays } = short;
-  const reason =
-    grantedDays === null && entitledDays === 0
-      ? `your administrator has yet to set your ${sayLeaveType(name)} for ${year}`
-      : `you have ${sayCount(daysLeft(short), 'day')} of ${sayLeaveType(name)} left in ${year}, and this needs ${countDays(leaveDays, year)}`;
+  const { name, year } = short;
+  const reason = isEntitlementUnset(short)
+    ? `your administrator has yet to set your ${sayLeaveType(name)} for ${year}`
+    : `you have ${sayCount(daysLeft(short), 'day')} of ${sayLeaveType(name)} left in ${year}, and this needs ${countDays(leaveDays, year)}`;
   return refuse('insufficient_balance', `Insufficient balance: ${reason}`);
+}
+
+export function isEntitlementUnset({ grantedDays, entitledDays }: LeaveBalance): boolean {
+  return grantedDays === null && entitledDays === 0;
 }

@@ -4,6 +4,7 @@ import { FORBIDDEN, NOT_FOUND, type Refusal } from '@lanyard/core/rules/refusal'
 import { keepPreviousData, useInfiniteQuery, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
 import { api, OFFLINE, type Answer, type Input } from '@/services/api';
+import { refreshEverything } from '@/services/cache';
 import { createWrite, type Write } from '@/services/write';
 import { useSession } from '@/stores/session';
 import { refusalOf } from '@/utils/refusals';
@@ -59,11 +60,12 @@ function useReadOptions({
 
 function loadable<Data>(
   data: Data | undefined,
-  { error, dataUpdatedAt, refetch }: Pick<UseQueryResult, 'error' | 'dataUpdatedAt' | 'refetch'>,
+  { error, dataUpdatedAt }: Pick<UseQueryResult, 'error' | 'dataUpdatedAt'>,
 ): Loadable<Data> {
   const refusal = error && refusalOf(error);
   const isWithheld = refusal?.code === NOT_FOUND.code || refusal?.code === FORBIDDEN.code;
-  return { data: isWithheld ? undefined : data, refusal, loadedAt: dataUpdatedAt, reload: () => refetch() };
+  // A screen's queries usually fail together, so one retry reloads them all.
+  return { data: isWithheld ? undefined : data, refusal, loadedAt: dataUpdatedAt, reload: refreshEverything };
 }
 
 export function useAnswer<Name extends RouteName>(
@@ -97,9 +99,9 @@ export function usePages<Name extends PagedRoute>(
     ...useReadOptions(options),
   });
   // `query` is a new object on every render. Depending only on its fields lets the compiler memoize the result.
-  const { data, error, dataUpdatedAt, refetch, hasNextPage, isFetchingNextPage, fetchNextPage } = query;
+  const { data, error, dataUpdatedAt, hasNextPage, isFetchingNextPage, fetchNextPage } = query;
   const items = useMemo(() => data?.pages.flatMap((page): ItemOf<Name>[] => page.items) ?? [], [data]);
-  const first = loadable<Answer<Name>>(data?.pages[0], { error, dataUpdatedAt, refetch });
+  const first = loadable<Answer<Name>>(data?.pages[0], { error, dataUpdatedAt });
   return {
     ...first,
     items: first.data ? items : [],

@@ -41,6 +41,6 @@ export const MAX_FONT_SCALES: Partial<Record<TypeVariant, number>> = {
   title: 1.5,
   bar: 1.6,
   section: 1.7,
-  card: 1.8,
-  figure: 1.8,
+  card: 1.7,
+  figure: 1.7,
 };

@@ -52,7 +52,7 @@ test('overtime is drawn over the hours clocked', async ({ company, team, phoneOf
 
   const phone = await phoneOf(team.manager, '/approvals');
   await phone.tap(/Hours not clocked/);
-  await phone.sees('2 h 30 min of the time asked for is outside the hours clocked.');
+  await phone.sees('2.50 hours of the time asked for are outside the hours clocked.');
   await expect(phone.control('Asked for: 18:00 – 21:30. Clocked: 09:00 – 19:00', 'img')).toBeVisible();
 });
 

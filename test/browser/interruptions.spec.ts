@@ -1,7 +1,10 @@
 import { leaveOffice } from '../server/leave-steps';
+import { submitClaim } from '../server/steps';
 import { expect, test } from './fixtures';
 import { dropNextResponse, pauseRequests } from './network';
 import { phoneOn } from './phone';
+
+const SERVER_ERROR = { code: 'server_error', message: 'Something went wrong' };
 
 /** Emits the event of a tab that becomes visible, which makes the app reload its data. */
 function emitVisibilityChange({ page }) {
@@ -102,4 +105,58 @@ test('a tab drops its user’s form once someone else has signed in from another
 
   await expect(firstTab.field('Description')).toHaveValue('');
   expect((await team.finance.call('listClaims')).items).toEqual([]);
+});
+
+test('a medical request for most of the cap can be retried after a lost response', async ({
+  team,
+  phoneOf,
+}) => {
+  const phone = await phoneOf(team.staff, '/medical/new');
+  await phone.addPhotos();
+  await phone.type('Amount', '1500');
+  await dropNextResponse(phone.page, '**/api/medical');
+  await phone.tap('Submit');
+  await phone.sees('SGD 500.00');
+
+  await phone.tap('Submit');
+
+  await phone.sees('SGD 1,500.00 requested');
+  expect((await team.staff.call('listMedical')).items).toHaveLength(1);
+});
+
+test('Back asks before it discards an approver’s comment', async ({ team, phoneOf }) => {
+  const claim = await submitClaim(team.staff);
+  const phone = await phoneOf(team.manager, `/requests/claim/${claim.id}`);
+  await phone.type('Comment', 'Which job was this for?');
+
+  await phone.tap('Back');
+  await phone.tap('Keep editing');
+
+  await expect(phone.field('Comment')).toHaveValue('Which job was this for?');
+});
+
+test('one retry reloads every part of a screen that failed', async ({ team, phoneOf }) => {
+  const phone = await phoneOf(team.staff);
+  await phone.page.route(/\/api\/wallet/, (route) => route.fulfill({ status: 500, json: SERVER_ERROR }));
+  await phone.tap(/^Wallet:/);
+  await phone.sees('Your balance could not be loaded');
+  await phone.sees('This could not be loaded');
+  await phone.page.unrouteAll();
+
+  await phone.tap('Try again');
+
+  await phone.sees('Available balance');
+  await phone.sees('Nothing in your wallet yet');
+});
+
+test('a receipt that fails to load says so', async ({ team, phoneOf }) => {
+  const claim = await submitClaim(team.staff);
+  const phone = await phoneOf(team.manager);
+  await phone.page.route('**/api/photos/**', (route) => route.abort());
+  await phone.open(`/requests/claim/${claim.id}`);
+  await phone.sees('Not loaded');
+
+  await phone.tap('Open photo 1');
+
+  await phone.sees('This photo could not be loaded');
 });

@@ -208,3 +208,17 @@ test('year end copies and carries over after a preview, and finds nothing to do 
   expect((await annualBalance(team.manager)).entitledDays).toBe(12);
   await (await phoneOf(team.staff, '/leave')).sees(/2 days carried from 20269 days left/);
 });
+
+test('on 31 December the form skips a holiday on 1 January', async ({ company, team, office, phoneOf }) => {
+  await company.travelTo('2026-12-31T09:00:00+08:00');
+  await office.admin.call('addHoliday', { body: { date: '2027-01-01', name: 'New Year’s Day' } });
+  const phone = await phoneOf(team.staff, '/leave/new');
+  await expect(phone.field('Start date')).toHaveValue('2027-01-04');
+});
+
+test('the inbox row shows the reason for the leave', async ({ team, office, phoneOf }) => {
+  await office.grant(5);
+  await team.staff.call('requestLeave', office.leave('2027-02-08', '2027-02-08', { reason: 'Moving house' }));
+  const phone = await phoneOf(team.manager, '/approvals');
+  await phone.sees('Moving house');
+});

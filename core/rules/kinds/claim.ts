@@ -22,6 +22,7 @@ export const claimKind: Kind<Claim> = {
   name: 'Claim',
   plural: 'Claims',
   summary: claimSummary,
+  getNote: ({ description }) => description,
   facts: (request) => [
     { topic: 'money', label: 'Amount', value: claimSummary(request).figure },
     { topic: 'type', label: 'Category', value: request.category ? CATEGORY_NAMES[request.category] : '' },

@@ -14,6 +14,7 @@ export const correctionKind: Kind<Correction> = {
     when: sayDay(dayOf(startAt)),
     figure: sayDuration(minutesOf({ startAt, endAt })),
   }),
+  getNote: ({ reason }) => reason,
   facts: ({ siteName, startAt, endAt, autoClosedAt, reason }) => [
     { topic: 'place', label: 'Site', value: siteName },
     { topic: 'time', label: 'Started', value: sayInstant(startAt) },

@@ -20,6 +20,8 @@ export interface Kind<Request extends RequestBase> {
   name: string;
   plural: string;
   summary(request: Request, currency: string): Summary;
+  /** The requester's own words, for a list row. A kind whose text is confidential has none. */
+  getNote?(request: Request): string;
   facts(request: Request, currency: string): Fact[];
   /** Where it was filed, for the map pin. */
   pin?(request: Request): Fix | null;

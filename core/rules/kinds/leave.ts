@@ -20,6 +20,7 @@ export const leaveKind: Kind<LeaveRequest> = {
     when: sayRange(startDate, endDate),
     figure: sayCount(days, 'day'),
   }),
+  getNote: ({ reason }) => reason,
   facts: ({ startDate, endDate, days, reason }) => [
     { topic: 'date', label: 'Dates', value: sayRange(startDate, endDate) },
     { topic: 'count', label: 'Working days', value: sayCount(days, 'day') },

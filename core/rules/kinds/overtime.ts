@@ -7,6 +7,7 @@ export const overtimeKind: Kind<OvertimeRequest> = {
   name: 'Overtime',
   plural: 'Overtime',
   summary: ({ date, minutes }) => ({ title: 'Overtime', when: sayDay(date), figure: sayHours(minutes) }),
+  getNote: ({ reason }) => reason,
   facts: ({ date, startTime, endTime, endsNextDay, minutes, siteName, reason }) => [
     { topic: 'date', label: 'Date', value: sayDay(date) },
     { topic: 'time', label: 'Time', value: `${startTime} – ${endTime}${endsNextDay ? ' next day' : ''}` },

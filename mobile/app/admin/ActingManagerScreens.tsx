@@ -59,9 +59,10 @@ function TermRow({
             onPress={() => setEnding(true)}
           />
         }
-      >
-        {hasBegun ? <Pill tone="good" label="Acting now" /> : <Pill tone="neutral" label="Upcoming" />}
-      </Row>
+        trailing={
+          hasBegun ? <Pill tone="good" label="Acting now" /> : <Pill tone="neutral" label="Upcoming" />
+        }
+      />
       {isEnding && (
         <Confirm
           title={`End this for ${actingName}?`}

@@ -52,7 +52,7 @@ function EntitlementForm({ of: { leaveTypeId, name, year }, person }: Props): Re
         ) : (
           <Notice
             tone="pending"
-            message="This replaces the days of every active person, also where they were set one by one."
+            message="This replaces the days of every active person, including days set individually."
           />
         )}
       </Section>

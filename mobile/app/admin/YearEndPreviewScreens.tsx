@@ -18,7 +18,7 @@ export function YearEndCopyScreen({ route: { params } }: ScreenProps<'YearEndCop
     <Preview
       source={usePages('previewEntitlementCopy', { query: params }, { stored: false })}
       about={`These entitlements will be set for ${year + 1}.`}
-      whenNone={`No entitlement of ${year} is missing from ${year + 1}.`}
+      whenNone={`There is nothing to copy from ${year} to ${year + 1}.`}
       sayButton={(count) => `Copy ${sayCount(count, 'entitlement')}`}
       sayDone={(count) => `${sayCount(count, 'entitlement')} copied`}
       save={() => copy({ body: { year } })}

@@ -4,7 +4,7 @@ import { sayCount } from '@lanyard/core/rules/wording';
 import { useState, type ReactElement } from 'react';
 import type { ScreenProps } from '@/app/navigation/screens';
 import { Button } from '@/components/common/Button';
-import { Inline, Stack } from '@/components/common/Layout';
+import { SpacedRow } from '@/components/common/Layout';
 import { ListPage } from '@/components/common/ListPage';
 import { Heading } from '@/components/common/Section';
 import { RunItemRow } from '@/components/payouts/PayoutRow';
@@ -26,14 +26,12 @@ export function PaymentRunScreen({ route: { params } }: ScreenProps<'PaymentRun'
     <>
       <RunSummary run={run} />
       {run.count > 0 && (
-        <Inline>
-          <Stack grow>
-            <Heading>{sayCount(run.count, 'payout')}</Heading>
-          </Stack>
+        <SpacedRow>
+          <Heading>{sayCount(run.count, 'payout')}</Heading>
           {run.items.every(mayTakeOut) && (
             <Button look="link" label="Cancel run" onPress={() => setLeaving(run.items)} />
           )}
-        </Inline>
+        </SpacedRow>
       )}
     </>
   );

@@ -28,7 +28,6 @@ export function ClaimsScreen(): ReactElement {
   const serverRow = (claim: Claim): ReactElement => (
     <RequestLine
       row={rowOf(claim, '', claim.currency)}
-      note={claim.description}
       onPress={claim.status === 'draft' ? () => screens.navigate('ClaimDraft', { id: claim.id }) : undefined}
     />
   );

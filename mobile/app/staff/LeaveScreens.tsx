@@ -1,3 +1,4 @@
+import { shiftDay, yearOf } from '@lanyard/core/rules/calendar';
 import { sayDay } from '@lanyard/core/rules/wording';
 import { useState, type ReactElement } from 'react';
 import { useScreens } from '@/app/navigation/screens';
@@ -71,11 +72,16 @@ export function NewLeaveScreen(): ReactElement {
   const year = useThisYear();
   const balances = useLeaveBalances(year);
   const holidays = useHolidays(year);
-  const missing = [balances, holidays].find(({ data }) => !data);
+  // Late in December, the next working day can be in the next year.
+  const upcomingHolidays = useHolidays(yearOf(shiftDay(useToday(), 14)));
+  const missing = [balances, holidays, upcomingHolidays].find(({ data }) => !data);
   return missing ? (
     <Page source={missing} />
   ) : (
-    <LeaveForm balances={balances.items} holidays={holidays.items} />
+    <LeaveForm
+      balances={balances.items}
+      holidays={[...new Set([...holidays.items, ...upcomingHolidays.items])]}
+    />
   );
 }
 

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useScreens } from '@/app/navigation/screens';
+import { SectionLoading } from '@/components/common/Loading';
 import { Page } from '@/components/common/Page';
 import { AllowanceCard } from '@/components/medical/AllowanceCard';
 import { MedicalForm } from '@/components/medical/MedicalForm';
@@ -8,11 +9,17 @@ import { useAnswer } from '@/hooks/server';
 
 export function MedicalScreen(): ReactElement {
   const screens = useScreens();
-  const allowance = useAnswer('getMedicalAllowance', {}).data;
+  const allowance = useAnswer('getMedicalAllowance', {});
   return (
     <MyRequestList
       targetType="medical"
-      header={allowance && <AllowanceCard allowance={allowance} />}
+      header={
+        allowance.data ? (
+          <AllowanceCard allowance={allowance.data} />
+        ) : (
+          <SectionLoading source={allowance} subject="Your allowance" />
+        )
+      }
       empty={{
         icon: 'medkit-outline',
         title: 'No medical requests',

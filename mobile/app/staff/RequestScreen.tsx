@@ -82,19 +82,19 @@ function Details({ request }: { request: RequestDetail }): ReactElement {
         )}
         <Findings findings={warnings} />
         {evidence?.hours && <HoursChart hours={evidence.hours} />}
-        <Facts facts={factsOf(request, company.currency)} />
+        <Facts facts={factsOf(request, company.currency)} hue={emblem.hue} />
       </Stack>
+      {photoIds.length > 0 && (
+        <Section title={photosAre}>
+          <PhotoStrip photos={photoIds.map((id) => ({ id }))} confidential={!!kind.conceal} />
+        </Section>
+      )}
       {notes.length > 0 && (
         <Section title="Evidence">
           <Findings findings={notes} />
         </Section>
       )}
       {isMine && OwnerActions && <OwnerActions request={request} />}
-      {photoIds.length > 0 && (
-        <Section title={photosAre}>
-          <PhotoStrip photos={photoIds.map((id) => ({ id }))} confidential={!!kind.conceal} />
-        </Section>
-      )}
       {timeline.length > 0 && (
         <Section title="Timeline">
           <Timeline request={request} />

@@ -1,7 +1,9 @@
+import { toCents } from '@lanyard/core/rules/money';
 import type { ReactElement } from 'react';
 import { useScreens } from '@/app/navigation/screens';
 import { Button } from '@/components/common/Button';
 import { ListPage } from '@/components/common/ListPage';
+import { SectionLoading } from '@/components/common/Loading';
 import { Page } from '@/components/common/Page';
 import { Heading } from '@/components/common/Section';
 import { BalanceCard } from '@/components/wallet/BalanceCard';
@@ -11,19 +13,22 @@ import { useWallet, useWalletEntries } from '@/hooks/wallet';
 
 export function WalletScreen(): ReactElement {
   const screens = useScreens();
-  const wallet = useWallet().data;
+  const source = useWallet();
+  const wallet = source.data;
   return (
     <ListPage
       source={useWalletEntries()}
       keyOf={({ id }) => id}
       row={(entry) => <EntryRow entry={entry} />}
       header={
-        wallet && (
-          <>
+        <>
+          {wallet ? (
             <BalanceCard wallet={wallet} />
-            <Heading>History</Heading>
-          </>
-        )
+          ) : (
+            <SectionLoading source={source} subject="Your balance" />
+          )}
+          <Heading>History</Heading>
+        </>
       }
       empty={{
         icon: 'wallet-outline',
@@ -40,6 +45,7 @@ export function WalletScreen(): ReactElement {
         <Button
           label="Withdraw"
           icon="arrow-up-circle-outline"
+          disabled={!wallet?.bankLast4 || toCents(wallet.available) === 0}
           onPress={() => screens.navigate('Withdraw')}
         />
       }

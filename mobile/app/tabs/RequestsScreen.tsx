@@ -1,14 +1,17 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { useScreens } from '@/app/navigation/screens';
 import { Text } from '@/components/common/Text';
 import { MyRequestList } from '@/components/requests/MyRequestList';
+import { GUTTER } from '@/theme/metrics';
 
 export function RequestsScreen(): ReactElement {
   const screens = useScreens();
   return (
     <MyRequestList
+      isHeaderFixed
       header={
-        <Text variant="title" role="heading" aria-level={1}>
+        <Text variant="title" role="heading" aria-level={1} style={styles.title}>
           My requests
         </Text>
       }
@@ -21,3 +24,5 @@ export function RequestsScreen(): ReactElement {
     />
   );
 }
+
+const styles = StyleSheet.create({ title: { marginTop: GUTTER } });

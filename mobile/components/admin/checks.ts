@@ -48,7 +48,7 @@ function channelChecks({ deliveryFaults }: Checklist): Check[] {
     return {
       icon,
       isDone: !fault,
-      done: `${name} has no known fault`,
+      done: `${name}: no problems found`,
       toDo: `${name} is failing`,
       why: fault ? [`${sayInstant(fault.at)}: ${fault.reason}`, cure] : [],
     };
@@ -80,7 +80,7 @@ export function checksOf(checklist: Checklist): Check[] {
       isDone: requestsWithoutApprover === 0,
       done: 'Every request has an approver',
       toDo: `${sayCount(requestsWithoutApprover, 'request')} without an approver`,
-      why: ['Nothing is approved by itself'],
+      why: ['They wait until you name an approver'],
       fix: (screens) => screens.navigate('StrandedRequests'),
     },
     {

@@ -18,6 +18,11 @@ export function AcceptButton({ record: { id, minutes } }: { record: Attendance }
     goBack();
   });
   return (
-    <TaskButton task={accept} label={`Accept ${hours}`} icon="checkmark" disabled={!useHasSettled(id)} />
+    <TaskButton
+      task={accept}
+      label={`Accept ${hours}`}
+      icon="checkmark"
+      ignoresPresses={!useHasSettled(id)}
+    />
   );
 }

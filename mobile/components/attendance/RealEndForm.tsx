@@ -1,6 +1,6 @@
 import type { AttendanceDetail } from '@lanyard/core/api/corrections';
 import { dayOf, shiftDay } from '@lanyard/core/rules/calendar';
-import { sayInstant, sayWeekday } from '@lanyard/core/rules/wording';
+import { sayInstant } from '@lanyard/core/rules/wording';
 import type { ReactElement } from 'react';
 import { ChoiceField } from '@/components/form/ChoiceField';
 import { FormPage } from '@/components/form/FormPage';
@@ -23,11 +23,7 @@ export function RealEndForm({ record }: { record: AttendanceDetail }): ReactElem
       <Facts
         facts={[
           { topic: 'place', label: 'Site', value: record.siteName },
-          {
-            topic: 'time',
-            label: 'Clocked in',
-            value: `${sayWeekday(startDate)}, ${sayInstant(record.clockInAt)}`,
-          },
+          { topic: 'time', label: 'Started', value: sayInstant(record.clockInAt) },
         ]}
       />
       <FormSection title="When did you finish?">

@@ -48,7 +48,7 @@ export function ClaimEditor({ draft, deletable }: { draft: LocalDraft; deletable
         control={form.control}
         task={submit}
         label="Submit"
-        whenOffline="You are offline, so this cannot be submitted yet. It is saved on this phone as you type."
+        whenOffline="You are offline. This is saved as a draft, to submit later."
         beside={<Button look="plain" label="Save draft" disabled={submit.isBusy} onPress={save.run} />}
       />
     </>

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { Animated, Platform, Pressable, StyleSheet } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 import { useReducedMotion } from 'react-native-reanimated';
+import { useHasLargeText } from '@/hooks/layout';
 import { usePalette } from '@/theme';
 import { FIELD_HEIGHT, RADIUS } from '@/theme/metrics';
 import type { Palette } from '@/theme/palette';
@@ -17,6 +18,8 @@ export interface ButtonProps {
   icon?: IconName;
   busy?: boolean;
   disabled?: boolean;
+  /** Disables the button without changing its colours, for the moment in which a double tap would hit it. */
+  ignoresPresses?: boolean;
 }
 
 function coloursOf(
@@ -37,9 +40,11 @@ export function Button({
   icon,
   busy = false,
   disabled = false,
+  ignoresPresses = false,
 }: ButtonProps): ReactElement {
   const { text, fill, edge = 'transparent' } = coloursOf(look, disabled, usePalette());
   const [scale] = useState(() => new Animated.Value(1));
+  const hasLargeText = useHasLargeText();
   const isStill = useReducedMotion();
   const springTo = (toValue: number) => () =>
     isStill
@@ -51,7 +56,7 @@ export function Button({
       role="button"
       aria-label={label}
       aria-busy={busy}
-      disabled={disabled}
+      disabled={disabled || ignoresPresses}
       onPress={() => !busy && onPress()}
       onPressIn={springTo(0.96)}
       onPressOut={springTo(1)}
@@ -62,7 +67,7 @@ export function Button({
         {busy ? (
           <ActivityIndicator size={18} color={text} aria-label="Working" />
         ) : (
-          icon && <Icon name={icon} color={text} />
+          icon && !hasLargeText && <Icon name={icon} color={text} />
         )}
         <Text variant="card" centred style={{ color: text }}>
           {label}

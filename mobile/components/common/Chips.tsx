@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 import { themed, usePalette } from '@/theme';
-import { RADIUS, TOUCH } from '@/theme/metrics';
+import { GUTTER, RADIUS, TOUCH } from '@/theme/metrics';
 import { Icon, type IconName } from './Icon';
 import { Inline } from './Layout';
 import { Tappable } from './Tappable';
@@ -55,7 +55,13 @@ export function Chips<Value>({
     </Inline>
   );
   return oneLine ? (
-    <ScrollView horizontal keyboardShouldPersistTaps="handled" showsHorizontalScrollIndicator={false}>
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={false}
+      style={styles.strip}
+      contentContainerStyle={styles.stripContent}
+    >
       {chips}
     </ScrollView>
   ) : (
@@ -64,6 +70,9 @@ export function Chips<Value>({
 }
 
 const useStyles = themed(({ field, accent }) => ({
+  // Reaches the screen's edges, so that a partly visible chip shows that the strip scrolls.
+  strip: { marginHorizontal: -GUTTER },
+  stripContent: { paddingHorizontal: GUTTER },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -13,13 +13,22 @@ export interface EmptyProps {
   action?: ButtonProps;
 }
 
-export function EmptyState({ icon, title, hint, action }: EmptyProps): ReactElement {
+/** `isCompact` omits the icon, for when a header leaves little space. */
+export function EmptyState({
+  icon,
+  title,
+  hint,
+  action,
+  isCompact,
+}: EmptyProps & { isCompact?: boolean }): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.empty}>
-      <View style={styles.square}>
-        <Icon name={icon} size={64} />
-      </View>
+      {!isCompact && (
+        <View style={styles.square}>
+          <Icon name={icon} size={64} />
+        </View>
+      )}
       <Text variant="section" centred>
         {title}
       </Text>

@@ -32,8 +32,8 @@ export function Frame({
   const hasWideContent = useIsWide() && width === 'full';
   return (
     <View style={styles.frame}>
-      {top ? <View style={[column(width), styles.top]}>{top}</View> : null}
       {source && <Freshness source={source} />}
+      {top ? <View style={[column(width), styles.top]}>{top}</View> : null}
       {children}
       {footer ? (
         <View style={styles.footer}>

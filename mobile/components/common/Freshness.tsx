@@ -6,7 +6,7 @@ import { useTicking } from '@/hooks/ticking';
 import { OFFLINE } from '@/services/api';
 import { useIsOnline } from '@/stores/connection';
 import { themed, usePalette } from '@/theme';
-import { GUTTER, TOUCH } from '@/theme/metrics';
+import { GUTTER, STACK_GAP, TOUCH } from '@/theme/metrics';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -56,6 +56,7 @@ const useStyles = themed(({ tones }) => ({
     alignContent: 'center',
     justifyContent: 'center',
     columnGap: 8,
+    marginBottom: STACK_GAP,
     paddingHorizontal: GUTTER,
     paddingVertical: 6,
     backgroundColor: tones.pending.fill,

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
+import { useIsCramped } from '@/hooks/layout';
 import type { Paged } from '@/hooks/server';
 import { GUTTER, SECTION_GAP, STACK_GAP } from '@/theme/metrics';
 import { Button, type ButtonProps } from './Button';
@@ -15,7 +16,7 @@ interface Props<Item> extends FrameProps {
   /** Sections that scroll away above the rows. */
   header?: ReactNode;
   empty: EmptyProps;
-  /** The create button: in the empty state while there are no rows, and at the foot once there are. */
+  /** The create button. It is in the footer, or in the empty state of a list that has no `header`. */
   create?: ButtonProps;
   /** Rows in the first frame, which should be the number that fit on a phone below `header`. */
   initialRowCount?: number;
@@ -34,10 +35,15 @@ export function ListPage<Item>({
   ...frame
 }: Props<Item>): ReactElement {
   const isLoaded = source.data !== undefined;
-  const isEmpty = isLoaded && source.items.length === 0;
+  const isCompact = useIsCramped() && !!header;
+  const isActionInFooter = !!header || !isLoaded || source.items.length > 0;
   const action = create && { icon: 'add' as const, ...create };
   return (
-    <Frame {...frame} source={source} footer={footer ?? (action && !isEmpty && <Button {...action} />)}>
+    <Frame
+      {...frame}
+      source={source}
+      footer={footer ?? (action && isActionInFooter && <Button {...action} />)}
+    >
       <FlatList
         tabIndex={0}
         data={source.items}
@@ -45,7 +51,11 @@ export function ListPage<Item>({
         renderItem={({ item, index }) => <View style={styles.row}>{row(item, index)}</View>}
         ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
         ListEmptyComponent={
-          isLoaded ? <EmptyState action={action} {...empty} /> : <Loading source={source} />
+          isLoaded ? (
+            <EmptyState action={isActionInFooter ? undefined : action} isCompact={isCompact} {...empty} />
+          ) : (
+            <Loading source={source} isCompact={isCompact} />
+          )
         }
         ListFooterComponent={
           source.isLoadingMore ? <ActivityIndicator aria-label="Loading more" style={styles.rows} /> : null

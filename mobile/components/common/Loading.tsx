@@ -12,13 +12,20 @@ import { Inline, Stack } from './Layout';
 import { Notice } from './Notice';
 
 /** Stands where data is not there yet: a skeleton while it loads, and the reason if it failed. */
-export function Loading({ source }: { source: Loadable<unknown> }): ReactElement {
+export function Loading({
+  source,
+  isCompact,
+}: {
+  source: Loadable<unknown>;
+  isCompact?: boolean;
+}): ReactElement {
   const retry = useTask(source.reload);
-  if (!source.refusal) return <Skeleton />;
+  if (!source.refusal) return <Skeleton rowCount={3} />;
   return (
     <View role="alert">
       <EmptyState
         icon={source.refusal.code === OFFLINE.code ? 'cloud-offline-outline' : 'alert-circle-outline'}
+        isCompact={isCompact}
         title="This could not be loaded"
         hint={source.refusal.message}
         action={{
@@ -42,7 +49,7 @@ export function SectionLoading({
   subject: string;
 }): ReactElement {
   const retry = useTask(source.reload);
-  if (!source.refusal) return <Skeleton />;
+  if (!source.refusal) return <Skeleton rowCount={1} />;
   return (
     <Notice tone="neutral" icon="alert-circle" message={`${subject} could not be loaded.`}>
       <Button label="Try again" look="plain" icon="refresh" onPress={retry.run} busy={retry.isBusy} />
@@ -50,11 +57,11 @@ export function SectionLoading({
   );
 }
 
-function Skeleton(): ReactElement {
+function Skeleton({ rowCount }: { rowCount: number }): ReactElement {
   const styles = useStyles();
   return (
     <Stack accessible role="progressbar" aria-label="Loading">
-      {[0, 1, 2].map((row) => (
+      {Array.from({ length: rowCount }, (_, row) => (
         <Card key={row}>
           <Inline>
             <View style={[styles.bone, styles.well]} />

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { useHasLargeText } from '@/hooks/layout';
 import type { Loadable } from '@/hooks/server';
 import { GUTTER, SECTION_GAP } from '@/theme/metrics';
 import { column, Frame, usePullToRefresh, type FrameProps } from './Frame';
@@ -12,10 +13,12 @@ interface Props extends FrameProps {
 }
 
 /** A screen of sections that scroll. */
-export function Page({ children, ...frame }: Props): ReactElement {
+export function Page({ children, footer, ...frame }: Props): ReactElement {
   const { source, width } = frame;
+  // With large text, a fixed footer can fill all the space above the keyboard.
+  const isFooterFixed = !useHasLargeText();
   return (
-    <Frame {...frame}>
+    <Frame {...frame} footer={isFooterFixed && footer}>
       <ScrollView
         tabIndex={0}
         contentContainerStyle={[column(width), styles.sections]}
@@ -23,6 +26,7 @@ export function Page({ children, ...frame }: Props): ReactElement {
         refreshControl={usePullToRefresh(source)}
       >
         {source && source.data === undefined ? <Loading source={source} /> : children}
+        {!isFooterFixed && footer}
       </ScrollView>
     </Frame>
   );

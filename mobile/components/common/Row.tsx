@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useIsCramped, useIsWide } from '@/hooks/layout';
 import { TOUCH } from '@/theme/metrics';
 import { Card, type CardProps } from './Card';
-import { Icon } from './Icon';
+import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
 /** On a phone, a longer `figure` moves under the title, which would otherwise break inside words. */
@@ -24,6 +24,8 @@ export interface RowProps extends CardProps {
   figure?: string;
   /** A pill or an icon, under `figure`. */
   trailing?: ReactNode;
+  /** Marks a pressable row that has neither `figure` nor `trailing`. Defaults to a chevron. */
+  endIcon?: IconName;
   /** An `IconButton` at the right edge. It is a sibling of the card, since controls must not nest. */
   action?: ReactNode;
 }
@@ -37,6 +39,7 @@ export function Row({
   narrowLines = [],
   figure,
   trailing,
+  endIcon = 'chevron-forward',
   action,
   children,
   style,
@@ -47,15 +50,15 @@ export function Row({
   const hasColumns = isWide && columns !== undefined;
   const visibleLines = (hasColumns ? lines : [...lines, ...narrowLines]).filter(Boolean);
   const hasValue = Boolean(figure || trailing);
-  const hasChevron = !hasValue && !!card.onPress && !card.role;
+  const hasEndIcon = !hasValue && !!card.onPress && !card.role;
   const isFigureLong = !isWide && !!figure && figure.length > MAX_INLINE_FIGURE_LENGTH;
   const isValueBelow = hasValue && (isCramped || isFigureLong);
 
-  const end = (hasValue || hasChevron) && (
+  const end = (hasValue || hasEndIcon) && (
     <View style={[isValueBelow ? styles.below : styles.end, hasColumns && styles.endColumn]}>
       {figure ? <Text variant="figure">{figure}</Text> : null}
       {trailing}
-      {hasChevron && <Icon name="chevron-forward" />}
+      {hasEndIcon && <Icon name={endIcon} />}
     </View>
   );
   const content = (
@@ -84,20 +87,26 @@ export function Row({
   );
 }
 
-function Columns({ values }: { values: Record<string, string> }): ReactElement[] {
-  return Object.entries(values).map(([heading, value]) => (
-    <View key={heading} style={styles.text}>
-      <Text variant="capitals" ink="muted">
-        {heading}
-      </Text>
-      <Text>{value}</Text>
+function Columns({ values }: { values: Record<string, string> }): ReactElement {
+  const entries = Object.entries(values);
+  return (
+    <View style={[styles.columns, { flex: entries.length }]}>
+      {entries.map(([heading, value]) => (
+        <View key={heading} style={styles.text}>
+          <Text variant="capitals" ink="muted">
+            {heading}
+          </Text>
+          <Text>{value}</Text>
+        </View>
+      ))}
     </View>
-  ));
+  );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', paddingVertical: 12 },
   text: { flex: 1, gap: 2, alignItems: 'flex-start' },
+  columns: { flexDirection: 'row', gap: 12 },
   titleColumn: { flex: 1.4 },
   end: { alignItems: 'flex-end', gap: 4, maxWidth: '50%' },
   endColumn: { width: 148 },

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import type { Task } from '@/hooks/task';
 import { useIsOnline } from '@/stores/connection';
 import { Button, type ButtonProps } from './Button';
-import { Split, Stack } from './Layout';
+import { ButtonRow, Stack } from './Layout';
 import { Notice } from './Notice';
 
 interface Props extends Omit<ButtonProps, 'onPress' | 'busy'> {
@@ -19,10 +19,10 @@ export function TaskButton({ task, whenOffline, beside, disabled, ...button }: P
   return (
     <Stack gap={8}>
       <Hindrance task={task} whenOffline={whenOffline} />
-      <Split gap={8}>
+      <ButtonRow>
         {beside}
         <Button {...button} onPress={task.run} busy={task.isBusy} disabled={disabled || isBlocked} />
-      </Split>
+      </ButtonRow>
     </Stack>
   );
 }

@@ -1,14 +1,12 @@
 import { exportFileName, EXPORTS, type ExportKind, type Period } from '@lanyard/core/rules/exports';
 import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native-paper';
-import { Icon } from '@/components/common/Icon';
 import { Notice } from '@/components/common/Notice';
 import { Row } from '@/components/common/Row';
 import { Well, type Emblem } from '@/components/common/Well';
 import { KIND_LOOKS } from '@/components/requests/kinds';
 import { download } from '@/hooks/downloads';
 import { FIELDS_WRONG, useSubmit, type Form } from '@/hooks/form';
-import { useIsCramped } from '@/hooks/layout';
 
 const LOOKS: Record<ExportKind, { emblem: Emblem; holds: string }> = {
   attendance: { emblem: { icon: 'location', hue: 'blue' }, holds: 'Hours clocked at each site' },
@@ -21,7 +19,6 @@ const LOOKS: Record<ExportKind, { emblem: Emblem; holds: string }> = {
 
 export function ExportRow({ kind, form }: { kind: ExportKind; form: Form<Period> }): ReactElement {
   const { emblem, holds } = LOOKS[kind];
-  const sign = !useIsCramped() && <Icon name="download-outline" size={22} />;
   const { run, isBusy, refusal } = useSubmit(form, (period) =>
     download('getExport', { params: { kind }, query: period }, exportFileName(kind, period)),
   );
@@ -33,7 +30,8 @@ export function ExportRow({ kind, form }: { kind: ExportKind; form: Form<Period>
         leading={<Well {...emblem} />}
         title={EXPORTS[kind].name}
         lines={[holds]}
-        trailing={isBusy ? <ActivityIndicator size={22} aria-label="Working" /> : sign}
+        trailing={isBusy && <ActivityIndicator size={20} aria-label="Working" />}
+        endIcon="download-outline"
         onPress={() => run()}
       />
       {refusal && refusal !== FIELDS_WRONG && <Notice message={refusal.message} />}

@@ -1,11 +1,9 @@
-import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import { useState, type ReactElement, type ReactNode } from 'react';
-import { useFormState, type FieldValues } from 'react-hook-form';
-import { useScreens } from '@/app/navigation/screens';
-import { Confirm } from '@/components/common/Dialog';
+import { type ReactElement, type ReactNode } from 'react';
+import { type FieldValues } from 'react-hook-form';
 import { Page } from '@/components/common/Page';
 import type { Form } from '@/hooks/form';
 import type { Task } from '@/hooks/task';
+import { DiscardGuard } from './DiscardGuard';
 import { SubmitButton } from './SubmitButton';
 
 interface Props<Values extends FieldValues, Parsed> {
@@ -26,32 +24,7 @@ export function FormPage<Values extends FieldValues, Parsed>({
   return (
     <>
       <Page footer={<SubmitButton control={form.control} task={submit} label={label} />}>{children}</Page>
-      <DiscardGuard form={form} submit={submit} />
+      <DiscardGuard form={form} isSubmitting={submit.isBusy} />
     </>
-  );
-}
-
-function DiscardGuard<Values extends FieldValues, Parsed>({
-  form,
-  submit,
-}: Pick<Props<Values, Parsed>, 'form' | 'submit'>): ReactElement | null {
-  const screens = useScreens();
-  const { isDirty } = useFormState({ control: form.control });
-  const [leaving, setLeaving] = useState<NavigationAction | null>(null);
-  usePreventRemove(isDirty && !submit.isBusy, ({ data }) => setLeaving(data.action));
-
-  return (
-    leaving && (
-      <Confirm
-        title="Discard your changes?"
-        message="What you have entered here has not been saved."
-        confirm="Discard"
-        cancel="Keep editing"
-        danger
-        worksOffline
-        onConfirm={() => screens.dispatch(leaving)}
-        onClose={() => setLeaving(null)}
-      />
-    )
   );
 }

@@ -5,7 +5,7 @@ import { Text } from '@/components/common/Text';
 export function FormSection({ title, children }: { title: string; children: ReactNode }): ReactElement {
   return (
     <Card>
-      <Text variant="card" ink="accent" role="heading" aria-level={2}>
+      <Text variant="section" ink="accent" role="heading" aria-level={2}>
         {title}
       </Text>
       {children}

@@ -1,7 +1,9 @@
-import { useState, type ReactElement, type Ref } from 'react';
+import { sayMoney } from '@lanyard/core/rules/wording';
+import { use, useState, type ReactElement, type Ref } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { TextInput, type TextInputProps } from 'react-native';
 import type { IconName } from '@/components/common/Icon';
+import { HomeContext } from '@/hooks/home';
 import { usePalette } from '@/theme';
 import { FieldBox, FieldFrame, useFieldStyles, type FieldProps } from './FieldFrame';
 
@@ -71,5 +73,8 @@ export function TextField<Values extends FieldValues, Parsed>({
 export function MoneyField<Values extends FieldValues, Parsed>(
   props: FieldProps<Values, Parsed> & TextInputProps,
 ): ReactElement {
-  return <TextField icon="cash-outline" inputMode="decimal" placeholder="0.00" {...props} />;
+  // The draft form on the lock screen has no `HomeContext`.
+  const currency = use(HomeContext)?.data.company.currency;
+  const placeholder = currency ? sayMoney('0.00', currency) : '0.00';
+  return <TextField icon="cash-outline" inputMode="decimal" placeholder={placeholder} {...props} />;
 }

@@ -5,15 +5,21 @@ import { useScreens } from '@/app/navigation/screens';
 import { Card } from '@/components/common/Card';
 import { Figure } from '@/components/common/Figure';
 import { useHome, useSayMoney } from '@/hooks/home';
+import { useIsCramped } from '@/hooks/layout';
 import { STACK_GAP } from '@/theme/metrics';
 
 export function Headlines(): ReactElement {
   const { walletAvailable, annualLeaveLeft, mineWaiting } = useHome();
   const sayMoney = useSayMoney();
   const screens = useScreens();
+  const isCramped = useIsCramped();
   const figures = [
     { label: 'Wallet', value: sayMoney(walletAvailable), open: () => screens.navigate('Wallet') },
-    { label: 'Annual leave', value: sayCount(annualLeaveLeft, 'day'), open: () => screens.navigate('Leave') },
+    {
+      label: isCramped ? 'Leave' : 'Annual leave',
+      value: sayCount(annualLeaveLeft, 'day'),
+      open: () => screens.navigate('Leave'),
+    },
     {
       label: 'Pending',
       value: String(mineWaiting),
@@ -23,7 +29,12 @@ export function Headlines(): ReactElement {
   return (
     <View style={styles.figures}>
       {figures.map(({ label, value, open }) => (
-        <Card key={label} aria-label={`${label}: ${value}`} onPress={open} style={styles.figure}>
+        <Card
+          key={label}
+          aria-label={`${label}: ${value}`}
+          onPress={open}
+          style={[styles.figure, isCramped && styles.narrow]}
+        >
           <Figure label={label} value={value} />
         </Card>
       ))}
@@ -34,4 +45,5 @@ export function Headlines(): ReactElement {
 const styles = StyleSheet.create({
   figures: { flexDirection: 'row', flexWrap: 'wrap', gap: STACK_GAP },
   figure: { flexGrow: 1, maxWidth: '100%', padding: 12 },
+  narrow: { paddingHorizontal: 8 },
 });

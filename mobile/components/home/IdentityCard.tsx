@@ -6,15 +6,17 @@ import { Card } from '@/components/common/Card';
 import { Inline, Stack } from '@/components/common/Layout';
 import { Text } from '@/components/common/Text';
 import { useHome } from '@/hooks/home';
+import { useHasLargeText } from '@/hooks/layout';
 
 export function IdentityCard({ children }: { children: ReactNode }): ReactElement {
   const { user, managerName } = useHome();
+  const hasLargeText = useHasLargeText();
   const roles = user.roles.filter((role) => role !== 'staff').map((role) => ROLE_NAMES[role]);
-  const standing = [roles.join(', ') || ROLE_NAMES.staff, user.employeeNo && `No. ${user.employeeNo}`];
+  const standing = [roles.join(', ') || ROLE_NAMES.staff, user.employeeNo && `No.\u00A0${user.employeeNo}`];
   return (
     <Card>
       <Inline>
-        <Avatar name={user.displayName} size={60} />
+        {!hasLargeText && <Avatar name={user.displayName} size={60} />}
         <Stack grow gap={1}>
           <Text variant="section">{user.displayName}</Text>
           <Text variant="caption" ink="muted">

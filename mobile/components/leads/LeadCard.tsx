@@ -9,7 +9,7 @@ import { Inline } from '@/components/common/Layout';
 import { Text } from '@/components/common/Text';
 import { useSayMoney } from '@/hooks/home';
 import { themed, usePalette } from '@/theme';
-import { TOUCH } from '@/theme/metrics';
+import { GUTTER, TOUCH } from '@/theme/metrics';
 import { sayStart } from '@/utils/meetings';
 import { ReachButton } from './ReachButton';
 import { StageChoice } from './StageChoice';
@@ -74,10 +74,17 @@ export function LeadCard({ lead, inColumn }: { lead: Lead; inColumn?: boolean })
 
 const useStyles = themed(({ border, field }) => ({
   card: { padding: 0, gap: 0 },
-  summary: { padding: 12, gap: 2 },
+  summary: { paddingHorizontal: GUTTER, paddingVertical: 12, gap: 2 },
   headline: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: 12 },
   meeting: { alignItems: 'flex-start', marginTop: 6 },
   actions: { borderTopWidth: 1, borderColor: border },
-  move: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 6, minHeight: TOUCH, paddingLeft: 12 },
+  move: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    minHeight: TOUCH,
+    paddingLeft: GUTTER,
+  },
   pressed: { backgroundColor: field },
 }));

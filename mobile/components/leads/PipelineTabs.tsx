@@ -39,6 +39,7 @@ export function PipelineTabs({ stage, onStage, create }: Props): ReactElement {
         </>
       }
       header={
+        !q &&
         leads.items.length > 0 && (
           <Card>
             <StageSummary large stage={stage} totals={leads.totals} />

@@ -4,6 +4,7 @@ import {
   countDays,
   daysLeft,
   holidaysLeftOut,
+  isEntitlementUnset,
   leaveDaysOf,
 } from '@lanyard/core/rules/leave';
 import { sayCount, sayDay } from '@lanyard/core/rules/wording';
@@ -43,6 +44,16 @@ export function DayCount({
         <Figure large label="Working days" value={sayCount(countDays(leaveDays), 'day')} />
         <Stack gap={8}>
           {balances.map((balance) => {
+            if (isEntitlementUnset(balance)) {
+              return (
+                <Figure
+                  key={balance.year}
+                  label={`Days for ${balance.year}`}
+                  value="Not set yet"
+                  ink="pending"
+                />
+              );
+            }
             const left = daysLeft(balance) - countDays(leaveDays, balance.year);
             return (
               <Figure

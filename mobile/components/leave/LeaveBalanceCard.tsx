@@ -4,7 +4,7 @@ import { sayCount } from '@lanyard/core/rules/wording';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card } from '@/components/common/Card';
-import { Inline, Stack } from '@/components/common/Layout';
+import { SpacedRow, Stack } from '@/components/common/Layout';
 import { Pill } from '@/components/common/Pill';
 import { Text } from '@/components/common/Text';
 import { Usage } from '@/components/common/Usage';
@@ -16,7 +16,7 @@ export function LeaveBalanceCard({ balance }: { balance: LeaveBalance }): ReactE
   const note = sayCarried(balance) || (grantedDays === null && 'Not set by your administrator yet');
   return (
     <Card>
-      <Inline wrap gap={8} style={styles.header}>
+      <SpacedRow>
         <Stack gap={0} style={styles.name}>
           <Text variant="card">{name}</Text>
           {note ? (
@@ -26,7 +26,7 @@ export function LeaveBalanceCard({ balance }: { balance: LeaveBalance }): ReactE
           ) : null}
         </Stack>
         <Pill label={`${sayCount(left, 'day')} left`} tone={left > 0 ? 'good' : 'neutral'} />
-      </Inline>
+      </SpacedRow>
       {entitledDays > 0 && (
         <Usage
           hue={KIND_LOOKS.leave.emblem.hue}
@@ -39,4 +39,4 @@ export function LeaveBalanceCard({ balance }: { balance: LeaveBalance }): ReactE
   );
 }
 
-const styles = StyleSheet.create({ header: { justifyContent: 'space-between' }, name: { maxWidth: '100%' } });
+const styles = StyleSheet.create({ name: { maxWidth: '100%' } });

@@ -8,7 +8,7 @@ import {
 } from '@lanyard/core/rules/medical';
 import { MOST_PHOTOS } from '@lanyard/core/rules/photos';
 import { enforce } from '@lanyard/core/rules/refusal';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { z } from 'zod';
 import { useGoBack } from '@/app/navigation/screens';
 import { Notice } from '@/components/common/Notice';
@@ -36,16 +36,20 @@ export function MedicalForm({ allowance }: { allowance: MedicalAllowance }): Rea
   const sayMoney = useSayMoney();
   const goBack = useGoBack();
   const request = useWrite('requestMedical');
+  // After a lost response, `allowance` already counts this request and would block its retry.
+  const [allowanceAtSubmit, setAllowanceAtSubmit] = useState<MedicalAllowance>();
   const form = useCheckedForm(
     medicalValues,
     { amount: '', relation: 'self', description: '', photos: [] },
-    ({ amount, photos }) => checkMedical({ amount, photoCount: photos.length }, allowance),
+    ({ amount, photos }) =>
+      checkMedical({ amount, photoCount: photos.length }, allowanceAtSubmit ?? allowance),
   );
   const submit = useSubmit(form, async ({ photos, ...fields }) => {
     enforce(checkCapIsSet(allowance));
     const photoIds = await uploadPhotos(photos, (sent) =>
       form.setValue('photos', markSent(form.getValues('photos'), sent)),
     );
+    setAllowanceAtSubmit(allowanceAtSubmit ?? allowance);
     const { amount } = await request({ body: { ...fields, photoIds } });
     showToast(`${sayMoney(amount)} requested`);
     goBack();

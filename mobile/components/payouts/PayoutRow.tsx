@@ -7,8 +7,8 @@ import { useScreens } from '@/app/navigation/screens';
 import { Icon } from '@/components/common/Icon';
 import { IconButton } from '@/components/common/IconButton';
 import { Row, type RowProps } from '@/components/common/Row';
-import { Text } from '@/components/common/Text';
 import { TickRow } from '@/components/common/TickRow';
+import { WarningLine } from '@/components/common/WarningLine';
 import { useHome, useSayMoney } from '@/hooks/home';
 
 function cautionAbout({ userId, paidAt, bankLast4, bankChanged }: Payout, payerId: string): string | null {
@@ -31,11 +31,7 @@ function useRowProps(payout: Payout, warnings: string[] = []): RowProps {
     figure: sayMoney(amount),
     columns: { For: kindName, Requested: date, 'Bank account': account ?? 'None' },
     narrowLines: [kindName, date, account && `To ${account}`],
-    children: caution !== '' && (
-      <Text variant="caption" ink="pending">
-        {caution}
-      </Text>
-    ),
+    children: caution !== '' && <WarningLine text={caution} />,
   };
 }
 

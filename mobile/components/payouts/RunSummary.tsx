@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { Divider } from 'react-native-paper';
 import { Card } from '@/components/common/Card';
 import { FactRow } from '@/components/common/FactRow';
-import { Inline, Split, Stack } from '@/components/common/Layout';
+import { SpacedRow, Split, Stack } from '@/components/common/Layout';
 import { Text } from '@/components/common/Text';
 import { useSayMoney } from '@/hooks/home';
 import { useIsWide } from '@/hooks/layout';
@@ -18,14 +18,12 @@ export function RunSummary({ run }: { run: PaymentRun }): ReactElement {
   return (
     <Card>
       <Stack gap={2}>
-        <Inline>
-          <Stack grow>
-            <Text variant="capitals" ink="muted">
-              {runName(run)}
-            </Text>
-          </Stack>
+        <SpacedRow>
+          <Text variant="capitals" ink="muted">
+            {runName(run)}
+          </Text>
           <RunPill run={run} />
-        </Inline>
+        </SpacedRow>
         <Text variant="hero">{sayMoney(run.total)}</Text>
       </Stack>
       <Divider />

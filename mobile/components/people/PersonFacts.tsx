@@ -30,7 +30,7 @@ export function PersonFacts({ person }: { person: PersonWithSites }): ReactEleme
       <FactRow
         icon="location-outline"
         label="Sites"
-        value={sayNames(sites.map(({ name }) => name)) || 'Only those for everyone'}
+        value={sayNames(sites.map(({ name }) => name)) || 'Only sites open to all staff'}
       />
       <FactRow icon="card-outline" label="Bank account" value={bankLast4 ? sayBank(bankLast4) : NONE} />
     </Card>

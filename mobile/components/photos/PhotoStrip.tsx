@@ -4,6 +4,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { ProgressBar } from 'react-native-paper';
 import { Icon } from '@/components/common/Icon';
 import { Inline } from '@/components/common/Layout';
+import { Text } from '@/components/common/Text';
 import { usePhotoSource } from '@/hooks/photos';
 import { useUploadProgress } from '@/services/form-photos';
 import type { FormPhoto } from '@/stores/drafts';
@@ -61,13 +62,21 @@ export function PhotoStrip({ photos, confidential, onRemove }: Props): ReactElem
 function Thumb({ photo, cachePolicy }: { photo: FormPhoto; cachePolicy: 'none' | 'memory' }): ReactElement {
   const styles = useStyles();
   const sent = useUploadProgress((progress) => progress[photo.key ?? '']);
+  const [hasFailed, setFailed] = useState(false);
   return (
     <>
       <Icon name="image-outline" size={28} />
+      {hasFailed && (
+        <Text variant="caption" ink="muted" centred>
+          Not loaded
+        </Text>
+      )}
       <Image
         source={usePhotoSource(photo, 'thumb')}
         cachePolicy={cachePolicy}
         accessibilityLabel="Photo"
+        onLoad={() => setFailed(false)}
+        onError={() => setFailed(true)}
         style={StyleSheet.absoluteFill}
       />
       {sent !== undefined && (

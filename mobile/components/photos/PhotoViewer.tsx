@@ -1,9 +1,10 @@
 import { Image } from 'expo-image';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { clamp, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { IconButton } from '@/components/common/IconButton';
+import { Notice } from '@/components/common/Notice';
 import { usePhotoSource } from '@/hooks/photos';
 import type { FormPhoto } from '@/stores/drafts';
 import { DARKROOM } from '@/theme/palette';
@@ -24,6 +25,7 @@ interface Props {
 export function PhotoViewer({ photos, index, onShow, cachePolicy }: Props): ReactElement {
   const source = usePhotoSource(photos[index] ?? {}, 'full');
   const view = useSharedValue(WHOLE);
+  const [failedIndex, setFailedIndex] = useState<number | null>(null);
   const title = `Photo ${index + 1} of ${photos.length}`;
 
   const toggleZoom = (): void => view.set(view.get().scale > 1 ? WHOLE : CLOSE_UP);
@@ -68,6 +70,9 @@ export function PhotoViewer({ photos, index, onShow, cachePolicy }: Props): Reac
   );
   return (
     <Darkroom title={title} onClose={() => onShow(null)} controls={controls}>
+      {failedIndex === index && (
+        <Notice message="This photo could not be loaded. Check your signal, and open it again." />
+      )}
       <GestureDetector gesture={gestures}>
         <View collapsable={false} style={styles.fill}>
           <Animated.View style={[styles.fill, zoomed]}>
@@ -77,6 +82,8 @@ export function PhotoViewer({ photos, index, onShow, cachePolicy }: Props): Reac
               contentFit="contain"
               allowDownscaling={false}
               accessibilityLabel={title}
+              onLoad={() => setFailedIndex(null)}
+              onError={() => setFailedIndex(index)}
               style={styles.fill}
             />
           </Animated.View>

@@ -5,7 +5,7 @@ import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useController, useFormState, type FieldValues } from 'react-hook-form';
 import { Linking, Platform } from 'react-native';
 import { Button } from '@/components/common/Button';
-import { Split } from '@/components/common/Layout';
+import { ButtonRow } from '@/components/common/Layout';
 import { Notice } from '@/components/common/Notice';
 import { FieldFrame, type FieldProps } from '@/components/form/FieldFrame';
 import { deferSubmitUntil } from '@/hooks/form';
@@ -100,7 +100,7 @@ export function PhotosField<Values extends FieldValues, Parsed>({
         </Notice>
       )}
       {room > 0 && (
-        <Split gap={8}>
+        <ButtonRow>
           <Button look="plain" icon="camera-outline" label="Camera" disabled={isFixed} onPress={openCamera} />
           <Button
             look="plain"
@@ -110,7 +110,7 @@ export function PhotosField<Values extends FieldValues, Parsed>({
             disabled={isSubmitting}
             onPress={() => add.run(() => pickPictures(room, confidential))}
           />
-        </Split>
+        </ButtonRow>
       )}
       {camera === 'open' && (
         <Camera

@@ -5,6 +5,7 @@ import { Chips, type Option } from '@/components/common/Chips';
 import { Icon } from '@/components/common/Icon';
 import { Inline } from '@/components/common/Layout';
 import { Tappable } from '@/components/common/Tappable';
+import { Text } from '@/components/common/Text';
 import { FieldFrame } from '@/components/form/FieldFrame';
 import { chooseAppearance, useAppearance, type Appearance } from '@/stores/appearance';
 import { usePalette } from '@/theme';
@@ -31,17 +32,19 @@ export function AppearanceCard(): ReactElement {
         />
       </FieldFrame>
       <FieldFrame label="Accent">
-        <Inline role="radiogroup" aria-label="Accent" gap={6}>
+        <Inline role="radiogroup" aria-label="Accent" wrap gap={6}>
           {(Object.keys(ACCENTS) as AccentName[]).map((accent) => (
             <Tappable
               key={accent}
               role="radio"
-              aria-label={ACCENTS[accent].name}
               aria-checked={accent === chosen.accent}
               onPress={() => chooseAppearance({ accent })}
               style={[styles.swatch, { backgroundColor: ACCENTS[accent][scheme] }]}
             >
-              {accent === chosen.accent && <Icon name="checkmark" size={24} color={onAccent} />}
+              {accent === chosen.accent && <Icon name="checkmark" size={16} color={onAccent} />}
+              <Text variant="strong" style={{ color: onAccent }}>
+                {ACCENTS[accent].name}
+              </Text>
             </Tappable>
           ))}
         </Inline>
@@ -52,8 +55,11 @@ export function AppearanceCard(): ReactElement {
 
 const styles = StyleSheet.create({
   swatch: {
-    width: TOUCH,
-    height: TOUCH,
+    flexDirection: 'row',
+    flexGrow: 1,
+    gap: 4,
+    minHeight: TOUCH,
+    paddingHorizontal: 8,
     borderRadius: RADIUS,
     alignItems: 'center',
     justifyContent: 'center',

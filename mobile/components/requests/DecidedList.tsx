@@ -10,7 +10,7 @@ export function DecidedList({ filter, top }: { filter: InboxFilter; top: ReactNo
     <ListPage
       source={useDecided(filter)}
       keyOf={({ targetId }) => targetId}
-      row={(row) => <RequestLine row={row} note={`Decided ${sayDay(dayOf(row.decidedAt))}`} />}
+      row={(row) => <RequestLine row={row} lastLine={`Decided ${sayDay(dayOf(row.decidedAt))}`} />}
       top={top}
       empty={{
         icon: 'file-tray-outline',

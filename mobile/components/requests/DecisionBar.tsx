@@ -2,9 +2,10 @@ import { rejection, verdict, type RequestDetail } from '@lanyard/core/api/reques
 import { kindOf } from '@lanyard/core/rules/kinds';
 import type { Decision } from '@lanyard/core/rules/statuses';
 import { useState, type ReactElement } from 'react';
-import { Button } from '@/components/common/Button';
+import { Button, type ButtonProps } from '@/components/common/Button';
 import { Inline, Stack } from '@/components/common/Layout';
 import { Hindrance } from '@/components/common/TaskButton';
+import { DiscardGuard } from '@/components/form/DiscardGuard';
 import { TextField } from '@/components/form/TextField';
 import { useCheckedForm } from '@/hooks/form';
 import { useHome } from '@/hooks/home';
@@ -30,13 +31,14 @@ export function DecisionBar({
   const form = useCheckedForm(verdict.pick({ comment: true }), { comment: '' });
   const decide = useDecide(request);
   const isOnline = useIsOnline();
-  const isOff = !useHasSettled(`${id} ${version}`) || !isOnline;
+  const availability = { disabled: !isOnline, ignoresPresses: !useHasSettled(`${id} ${version}`) };
   const hasLargeText = useHasLargeText();
   const Buttons = hasLargeText ? Stack : Inline;
   const [pressed, setPressed] = useState<Decision>();
 
   async function send(decision: Decision, comment?: string | null): Promise<void> {
     await decide(decision, { version, comment });
+    form.reset();
     showToast(`${OUTCOMES[decision]}: ${figure}`);
     await onDecided();
   }
@@ -50,8 +52,8 @@ export function DecisionBar({
     if (data) await send(decision, data.comment);
     else form.setError('comment', { message: error.issues[0]?.message }, { shouldFocus: true });
   });
-  const buttonFor = (decision: Decision): { disabled: boolean; busy: boolean; onPress: () => void } => ({
-    disabled: isOff,
+  const getButtonProps = (decision: Decision): Omit<ButtonProps, 'label'> => ({
+    ...availability,
     busy: task.isBusy && pressed === decision,
     onPress: () => task.run(decision),
   });
@@ -69,14 +71,17 @@ export function DecisionBar({
       )}
       <Hindrance task={task} />
       <Buttons gap={8}>
-        {actions.includes('reject') && <Button label="Reject" look="danger" {...buttonFor('reject')} />}
+        {actions.includes('reject') && <Button label="Reject" look="danger" {...getButtonProps('reject')} />}
         <Stack grow={!hasLargeText}>
-          {actions.includes('approve') && <Button label={`Approve ${figure}`} {...buttonFor('approve')} />}
+          {actions.includes('approve') && (
+            <Button label={`Approve ${figure}`} {...getButtonProps('approve')} />
+          )}
           {actions.includes('pay') && (
-            <Button label={`Mark ${figure} paid`} disabled={isOff} onPress={() => setPressed('pay')} />
+            <Button label={`Mark ${figure} paid`} {...availability} onPress={() => setPressed('pay')} />
           )}
         </Stack>
       </Buttons>
+      <DiscardGuard form={form} isSubmitting={task.isBusy || pressed === 'pay'} />
       {pressed === 'pay' && (
         <PayDialog
           figure={figure}

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Card } from '@/components/common/Card';
 import { FactRow } from '@/components/common/FactRow';
 import type { IconName } from '@/components/common/Icon';
+import type { Hue } from '@/theme/palette';
 
 export const TOPIC_ICONS: Record<Fact['topic'], IconName> = {
   money: 'cash-outline',
@@ -16,11 +17,11 @@ export const TOPIC_ICONS: Record<Fact['topic'], IconName> = {
   bank: 'card-outline',
 };
 
-export function Facts({ facts }: { facts: Fact[] }): ReactElement {
+export function Facts({ facts, hue }: { facts: Fact[]; hue?: Hue }): ReactElement {
   return (
     <Card>
       {facts.map(({ topic, label, value }) => (
-        <FactRow key={label} icon={TOPIC_ICONS[topic]} label={label} value={value} />
+        <FactRow key={label} icon={TOPIC_ICONS[topic]} hue={hue} label={label} value={value} />
       ))}
     </Card>
   );

@@ -21,7 +21,7 @@ function Sentence({ topic, text, needsLook, opens }: Finding): ReactElement {
   return (
     <Card
       onPress={opens ? () => screens.push('Request', opens) : undefined}
-      style={[styles.sentence, needsLook && { borderColor: color }]}
+      style={[styles.sentence, needsLook && { borderColor: pending.fill, backgroundColor: pending.fill }]}
     >
       <Icon name={needsLook ? 'warning' : TOPIC_ICONS[topic]} color={color} />
       <Text variant={needsLook ? 'strong' : 'body'} ink={needsLook ? 'pending' : 'text'} style={styles.words}>

@@ -2,13 +2,11 @@ import type { InboxRow } from '@lanyard/core/api/requests';
 import type { Day } from '@lanyard/core/rules/calendar';
 import { sayWait } from '@lanyard/core/rules/inbox';
 import type { ReactElement } from 'react';
-import { Icon } from '@/components/common/Icon';
-import { Inline } from '@/components/common/Layout';
 import { Row } from '@/components/common/Row';
 import { Text } from '@/components/common/Text';
 import { TickRow } from '@/components/common/TickRow';
+import { WarningLine } from '@/components/common/WarningLine';
 import { Well } from '@/components/common/Well';
-import { usePalette } from '@/theme';
 import { KIND_LOOKS } from './kinds';
 
 interface Props {
@@ -21,24 +19,16 @@ interface Props {
 
 /** A request that waits for me: whose, for what, for how long, and what needs a look. */
 export function InboxLine({ row, today, ticked, onPress }: Props): ReactElement {
-  const { pending } = usePalette().tones;
   const content = {
     title: row.requesterName,
-    lines: [row.title, row.when],
+    lines: [row.title, row.when, row.note],
     figure: row.figure,
     trailing: (
       <Text variant="caption" ink="muted">
         {sayWait(row.submittedAt, today)}
       </Text>
     ),
-    children: row.warnings.map((warning) => (
-      <Inline key={warning} gap={4} style={{ maxWidth: '100%' }}>
-        <Icon name="warning" size={14} color={pending.text} />
-        <Text variant="tile" ink="pending">
-          {warning}
-        </Text>
-      </Inline>
-    )),
+    children: row.warnings.map((warning) => <WarningLine key={warning} text={warning} />),
   };
   return ticked === undefined ? (
     <Row {...content} leading={<Well {...KIND_LOOKS[row.targetType].emblem} />} onPress={onPress} />

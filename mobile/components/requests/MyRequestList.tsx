@@ -14,26 +14,35 @@ interface Props {
   /** Left out, requests of every kind are listed. */
   targetType?: TargetType;
   header?: ReactNode;
+  /** Keeps `header` and the tabs in view while the rows scroll. */
+  isHeaderFixed?: boolean;
   empty: EmptyProps;
   create?: ButtonProps;
   initialRowCount?: number;
 }
 
 /** A screen of my own requests, with tabs by status. */
-export function MyRequestList({ targetType, header, empty, ...listProps }: Props): ReactElement {
+export function MyRequestList({
+  targetType,
+  header,
+  isHeaderFixed,
+  empty,
+  ...listProps
+}: Props): ReactElement {
   const [status, setStatus] = useState<Status>();
+  const headerWithTabs = (
+    <>
+      {header}
+      <StatusTabs statuses={STATUSES} value={status} onChange={setStatus} />
+    </>
+  );
   return (
     <ListPage
       {...listProps}
       source={useMyRequests({ targetType, status })}
       keyOf={({ targetId }) => targetId}
       row={(row) => <RequestLine row={row} />}
-      header={
-        <>
-          {header}
-          <StatusTabs statuses={STATUSES} value={status} onChange={setStatus} />
-        </>
-      }
+      {...(isHeaderFixed ? { top: headerWithTabs } : { header: headerWithTabs })}
       empty={status ? { ...empty, title: `Nothing ${STATUS_NAMES[status].toLowerCase()}` } : empty}
     />
   );

@@ -9,21 +9,21 @@ import { StatusPill } from './StatusPill';
 
 interface Props {
   row: RequestRow;
-  note?: string;
+  lastLine?: string;
   /** Left out, a tap opens the request. */
   onPress?: () => void;
   children?: ReactNode;
 }
 
 /** The row of a request of any kind. Someone else's is led by their name. */
-export function RequestLine({ row, note, onPress, children }: Props): ReactElement {
+export function RequestLine({ row, lastLine, onPress, children }: Props): ReactElement {
   const screens = useScreens();
   const isMine = useSession(({ userId }) => userId === row.userId);
   return (
     <Row
       leading={<Well {...KIND_LOOKS[row.targetType].emblem} />}
       title={isMine ? row.title : row.requesterName}
-      lines={[!isMine && row.title, row.when, note]}
+      lines={[!isMine && row.title, row.when, row.note, lastLine]}
       figure={row.figure}
       trailing={<StatusPill status={row.status} paidAt={row.paidAt} />}
       onPress={

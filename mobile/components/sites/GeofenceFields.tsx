@@ -23,7 +23,7 @@ function setPosition(form: SiteFormState, position: { lat: string; lng: string }
 
 export function GeofenceFields({ form }: Props): ReactElement {
   return (
-    <FormSection title="Geofence">
+    <FormSection title="Clock-in area">
       <DegreesField
         form={form}
         name="lat"

@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useScreens } from '@/app/navigation/screens';
 import { Avatar } from '@/components/common/Avatar';
 import { ListPage } from '@/components/common/ListPage';
-import { Notice } from '@/components/common/Notice';
+import { SectionLoading } from '@/components/common/Loading';
 import { Row } from '@/components/common/Row';
 import { Heading } from '@/components/common/Section';
 import { StatusPill } from '@/components/requests/StatusPill';
@@ -16,8 +16,9 @@ import { MonthGrid } from './MonthGrid';
 export function TeamCalendar(): ReactElement {
   const today = useToday();
   const [chosen, setChosen] = useState(today);
-  const { data, refusal } = useTeamCalendar(chosen);
-  const holiday = data?.items.find(({ date }) => date === chosen)?.holiday;
+  const calendar = useTeamCalendar(chosen);
+  const days = calendar.data?.items;
+  const holiday = days?.find(({ date }) => date === chosen)?.holiday;
   return (
     <ListPage
       source={useTeamLeave(chosen)}
@@ -25,17 +26,15 @@ export function TeamCalendar(): ReactElement {
       row={(absence) => <AbsenceRow absence={absence} />}
       header={
         <>
-          <MonthGrid chosen={chosen} today={today} days={data?.items} onChoose={setChosen} />
-          {refusal && !data && (
-            <Notice message={`This month’s leave could not be loaded. ${refusal.message}`} />
-          )}
+          <MonthGrid chosen={chosen} today={today} days={days} onChoose={setChosen} />
+          {calendar.refusal && !days && <SectionLoading source={calendar} subject="This month’s leave" />}
           <Heading>{`${sayWeekday(chosen)}, ${sayDay(chosen)}${holiday ? ` · ${holiday}` : ''}`}</Heading>
         </>
       }
       empty={{
         icon: 'calendar-outline',
         title: 'Nobody is on leave',
-        hint: 'Choose a marked day to see who is off.',
+        hint: 'Days with leave are marked in the calendar.',
       }}
     />
   );

@@ -45,9 +45,9 @@ export function TeamToday(): ReactElement {
       header={
         counts && (
           <Card>
-            <Inline style={styles.counts}>
+            <Inline wrap>
               {PRESENCES.map((presence) => (
-                <Stack key={presence} grow>
+                <Stack key={presence} style={styles.count}>
                   <Figure large label={PRESENCE_NAMES[presence]} value={String(counts[presence])} />
                 </Stack>
               ))}
@@ -90,6 +90,6 @@ function MemberRow({ member }: { member: Member }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  counts: { alignItems: 'flex-end' },
+  count: { flexGrow: 1 },
   group: { paddingTop: 14, paddingBottom: 10 },
 });

@@ -28,7 +28,7 @@ test('overtime 15 minutes past the clock-out needs no look, and 16 minutes does'
   await manager.call('rejectRequest', about(rounded, 'Ask again'));
   expect(await evidenceFor(manager, await askFor(staff, '18:00', '20:16'))).toMatchObject({
     marks: ['Hours not clocked'],
-    warnings: ['16 min of the time asked for is outside the hours clocked.'],
+    warnings: ['0.27 hours of the time asked for are outside the hours clocked.'],
   });
 });
 
@@ -44,7 +44,7 @@ test('overtime past midnight is compared with every record that it touches', asy
   expect(
     await evidenceFor(manager, await askFor(staff, '22:00', '02:00', { endsNextDay: true })),
   ).toMatchObject({
-    warnings: ['1 h of the time asked for is outside the hours clocked.'],
+    warnings: ['1.00 hours of the time asked for are outside the hours clocked.'],
     hours: { clocked: { length: 2 } },
   });
 });
@@ -60,7 +60,7 @@ test('hours that are still to come are not held against a request until they hav
 
   await company.travelTo('2027-02-01T21:30:00+08:00');
   expect(await evidenceFor(manager, overtime)).toMatchObject({
-    warnings: ['3 h 30 min of the time asked for is outside the hours clocked.'],
+    warnings: ['3.50 hours of the time asked for are outside the hours clocked.'],
     notes: ['Not clocked in anywhere on 1 Feb 2027.'],
   });
 });

@@ -1,6 +1,6 @@
 import type { OvertimeRequest } from '@lanyard/core/api/overtime';
 import type { Span } from '@lanyard/core/api/requests';
-import { sayDuration } from '@lanyard/core/rules/wording';
+import { sayHours } from '@lanyard/core/rules/wording';
 import { sql } from 'kysely';
 import { one, prepare, type Slots } from '../../platform/database/prepare';
 import type { KindEvidence } from '../requests/kind';
@@ -31,7 +31,7 @@ const notClocked = defineWarning<{ minutes: number }>({
       ) gap
     where overtime_requests.id = requests.id and since < until and gap.minutes > ${sql.lit(SLACK_MINUTES)}`,
   say: ({ minutes }) => ({
-    text: `${sayDuration(minutes)} of the time asked for is outside the hours clocked.`,
+    text: `${sayHours(minutes)} of the time asked for are outside the hours clocked.`,
   }),
 });
 
