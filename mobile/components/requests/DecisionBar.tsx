@@ -81,7 +81,9 @@ export function DecisionBar({
           )}
         </Stack>
       </Buttons>
-      <DiscardGuard form={form} isSubmitting={task.isBusy || pressed === 'pay'} />
+      {actions.includes('reject') && (
+        <DiscardGuard form={form} isSubmitting={task.isBusy || pressed === 'pay'} />
+      )}
       {pressed === 'pay' && (
         <PayDialog
           figure={figure}

@@ -52,3 +52,10 @@ test('an approval stands while the mail server is down, and the mail goes later'
   await company.runJobs();
   expect(company.mailTo(team.staff)).toHaveLength(1);
 });
+
+test('a claim that is a draft again when its mail is due sends none', async ({ company, team }) => {
+  const { id } = await submitClaim(team.staff);
+  await team.staff.call('withdrawClaim', { params: { id } });
+  await company.runJobs();
+  expect(company.mailTo(team.manager)).toEqual([]);
+});

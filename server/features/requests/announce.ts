@@ -34,7 +34,8 @@ async function lettersAbout(call: Call, key: TimelineKey): Promise<Letter[]> {
   const summary = `${title}, ${when}: ${figure}`;
   const link = { label: 'Open the request', path: `/requests/${request.targetType}/${request.id}` };
 
-  if (action === 'withdraw') return [];
+  // A request that is a draft again may have been edited since, and a draft is private.
+  if (action === 'withdraw' || request.status === 'draft') return [];
   if (action === 'submit') {
     const paragraphs = [`${ownerName} has sent a request for you to decide.`, summary];
     const subject = `To decide: ${title} from ${ownerName}`;

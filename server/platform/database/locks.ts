@@ -3,6 +3,7 @@ import { prepareCommand, type Slots } from './prepare';
 
 // All that changes a person's requests, sums or attendance first locks their row, and only then reads.
 // One person's writes so run one after another, on however many servers.
+// The statements are pipelined: a lock is held by the time that the transaction's next statement runs.
 
 const selectLocked = prepareCommand((db, { userId }: Slots<{ userId: string }>) =>
   db.selectFrom('users').select('id').where('id', '=', userId).forNoKeyUpdate(),
