@@ -12,7 +12,7 @@ export type Target = z.output<typeof target>;
 
 const anyRequest = z.union(Object.values(KINDS).map(({ schema }) => schema));
 
-export const requestRow = requestBase
+const requestRow = requestBase
   .pick({ userId: true, version: true, status: true, amount: true, submittedAt: true, paidAt: true })
   .extend({
     targetType,

@@ -44,7 +44,7 @@ export function CodeScreen(): ReactElement {
           </Text>
           <Text ink="muted">
             {challenge
-              ? `Enter the ${CODE_LENGTH}-digit code that we sent to ${challenge.maskedPhone}.`
+              ? `Enter the ${CODE_LENGTH}-digit code that we sent to ${challenge.maskedPhone.replace(' ', '\u00A0')}.`
               : 'Lanyard has been away for a while, so it needs a new code.'}
           </Text>
           {challenge ? <CodeForm {...challenge} /> : <FirstCode />}

@@ -8,6 +8,7 @@ import { Notice } from '@/components/common/Notice';
 import { SafeScreen } from '@/components/common/SafeScreen';
 import { TaskButton } from '@/components/common/TaskButton';
 import { Text } from '@/components/common/Text';
+import { useIsCramped } from '@/hooks/layout';
 import { useSignIn } from '@/hooks/sign-in';
 import { useSession } from '@/stores/session';
 import { usePalette } from '@/theme';
@@ -15,6 +16,7 @@ import { GUTTER } from '@/theme/metrics';
 
 export function SignInScreen(): ReactElement {
   const signIn = useSignIn();
+  const isCramped = useIsCramped();
   const notice = useSession((session) => session.notice);
   return (
     <SafeScreen>
@@ -33,7 +35,7 @@ export function SignInScreen(): ReactElement {
           {notice !== null && !signIn.refusal && <Notice message={notice} />}
           <TaskButton
             task={signIn}
-            icon="logo-microsoft"
+            icon={isCramped ? undefined : 'logo-microsoft'}
             label="Sign in with work account"
             whenOffline="You are offline. Signing in needs a signal."
           />

@@ -4,7 +4,7 @@ import { credentialsOf } from './credentials';
 
 /** For each step of signing in. It leaves room for a whole office behind one address at 08:00. */
 export const SIGN_IN_STEPS_A_MINUTE = 1000;
-export const UPLOADS_A_MINUTE = 300;
+const UPLOADS_A_MINUTE = 300;
 
 /** Counted by each server process. The limits on codes are kept in the database, for each person. */
 export function rateLimitOf({ method, access, upload }: Route): RateLimitOptions | false {
