@@ -7,7 +7,7 @@ import { LOOPBACK } from '@lanyard/dev/server/stand-ins/listen';
 import { buildApp } from '@lanyard/server/app';
 import { jobs } from '@lanyard/server/features/index';
 import { beginCall, type Services } from '@lanyard/server/platform/call';
-import { openDatabase } from '@lanyard/server/platform/database/connection';
+import { openDatabase, openPool } from '@lanyard/server/platform/database/connection';
 import { browserBuild } from '@lanyard/server/platform/http/browser-build';
 import { workerOptions } from '@lanyard/server/platform/jobs';
 import { createLog } from '@lanyard/server/platform/log';
@@ -127,7 +127,13 @@ export async function startCompany({
     },
 
     /** Works the queue until no job is due. */
-    runJobs: () => runOnce({ ...workerOptions(services, database.url, jobs), concurrency: 1 }),
+    async runJobs() {
+      // graphile-worker's own pool is still closing, with no error listener, when `close` drops the database.
+      const pgPool = openPool(database.url);
+      const options = workerOptions(services, database.url, jobs);
+      await runOnce({ ...options, connectionString: undefined, pgPool, concurrency: 1 });
+      await pgPool.end();
+    },
 
     mailTo: ({ email }) => inbox.messages.filter(({ to }) => to === email),
     lastCode: ({ phone }) => inbox.messages.findLast(({ to }) => to === phone)?.text.slice(0, 6),
